@@ -1,0 +1,5 @@
+export * from './colors'
+export * from './css-variables'
+export * from './metrics'
+export * from './palette'
+export * from './verdicts'

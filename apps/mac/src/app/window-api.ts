@@ -1,0 +1,11 @@
+import type { Unsubscribe } from 'nanoevents'
+import type { WindowCommand } from './window-commands'
+import type { WindowState } from './window-state'
+
+/** The whole interface between the renderer and the main process: `window.tellpad`. */
+export interface WindowApi {
+  getState(): Promise<WindowState>
+  onStateChange(listener: (state: WindowState) => void): Unsubscribe
+  /** Rejects if the command is invalid or its change cannot be saved. */
+  sendCommand(command: WindowCommand): Promise<void>
+}

@@ -1,0 +1,3 @@
+export * from './constants'
+export * from './explanations'
+export * from './messages'

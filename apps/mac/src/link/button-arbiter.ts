@@ -1,0 +1,19 @@
+import type { InputAction, InputDriver, MouseButton } from '../gestures/input-action'
+
+/**
+ * Shares one input driver between sessions. A button belongs to the session that pressed it last,
+ * so a dead session's timeout cannot end a live session's drag.
+ */
+export class ButtonArbiter {
+  private readonly ownerSessionIds = new Map<MouseButton, number>()
+
+  constructor(private readonly inputDriver: InputDriver) {}
+
+  performAction(sessionId: number, action: InputAction): void {
+    if (action.type === 'button') {
+      if (action.isDown) this.ownerSessionIds.set(action.button, sessionId)
+      if (this.ownerSessionIds.get(action.button) !== sessionId) return
+    }
+    this.inputDriver.performAction(action)
+  }
+}

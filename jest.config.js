@@ -6,6 +6,7 @@ const REACT_NATIVE_PACKAGES =
 
 const nodeProject = {
   testEnvironment: 'node',
+  moduleNameMapper: { '\\.module\\.css$': 'identity-obj-proxy' },
   transform: {
     '\\.m?[jt]sx?$': [
       'babel-jest',

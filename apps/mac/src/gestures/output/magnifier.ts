@@ -1,0 +1,36 @@
+import type { FingerPair } from '../touch/finger-group'
+import type { RecognizerOptions } from '../types'
+import { getDistance, subtractVectors, type Vector } from '../vector'
+import { PhaseSequence, type EndPhase } from './phase-sequence'
+
+/** Two fingertips cannot be closer than this, and the ratio of smaller spans is unbounded. */
+const MIN_SPAN_MM = 5
+
+/** Zooms the content in proportion to the distance between two fingers. */
+export class Magnifier {
+  private readonly sequence: PhaseSequence<number>
+
+  constructor({ onAction }: RecognizerOptions) {
+    this.sequence = new PhaseSequence(0, (delta, phase) =>
+      onAction({ type: 'magnify', delta, phase }),
+    )
+  }
+
+  updatePinch([first, second]: FingerPair): void {
+    const previousSpanMm = getSpanMm(
+      subtractVectors(first.position, first.consumeDelta()),
+      subtractVectors(second.position, second.consumeDelta()),
+    )
+    // With a logarithm, the sum of the deltas does not depend on the message rate.
+    const delta = Math.log(getSpanMm(first.position, second.position) / previousSpanMm)
+    if (delta !== 0) this.sequence.sendDelta(delta)
+  }
+
+  endPinch(phase: EndPhase): void {
+    this.sequence.endSequence(phase)
+  }
+}
+
+function getSpanMm(a: Vector, b: Vector): number {
+  return Math.max(getDistance(a, b), MIN_SPAN_MM)
+}

@@ -1,0 +1,77 @@
+import { useId, type ReactNode } from 'react'
+import type { FactCheckState } from '../../fact-check/types'
+import CheckAheadRow from '../ai/CheckAheadRow'
+import PrivacySection from '../ai/PrivacySection'
+import { useSetViewName } from '../navigation'
+import Card from '../ui/Card'
+import CardBody from '../ui/CardBody'
+import SegmentedControl from '../ui/SegmentedControl'
+import View from '../ui/View'
+import ApiKeyForm from './ApiKeyForm'
+import ChatGptIntroduction from './ChatGptIntroduction'
+import SetupFooter from './SetupFooter'
+import SignInWaitView from './SignInWaitView'
+import { useAiSetup, type AiSetupValues } from './useAiSetup'
+
+const METHOD_OPTIONS = [
+  { value: 'chatGpt', label: 'ChatGPT' },
+  { value: 'apiKey', label: 'Your own key' },
+] as const
+
+export default function AiSetupView({ factCheck }: { factCheck: FactCheckState }): ReactNode {
+  const { account, setup } = factCheck
+  const setViewName = useSetViewName()
+  const { values, changeValues, startSetup, cancelSetup } = useAiSetup(account)
+  const formId = useId()
+  const hasBaseUrl = values.method === 'apiKey' && values.baseUrl.trim() !== ''
+
+  function goBack(): void {
+    setViewName(account.kind === 'none' ? 'home' : 'ai')
+  }
+
+  function changeMethod(method: AiSetupValues['method']): void {
+    changeValues({ method })
+    if (setup.status !== 'idle') cancelSetup()
+  }
+
+  if (setup.status === 'waitingForBrowser')
+    return <SignInWaitView onBack={goBack} onCancel={cancelSetup} />
+
+  return (
+    <View
+      title="Choose an AI"
+      onBack={goBack}
+      footer={
+        <SetupFooter formId={formId} method={values.method} setup={setup} onCancel={cancelSetup} />
+      }
+    >
+      <form
+        id={formId}
+        onSubmit={(event) => {
+          event.preventDefault()
+          void startSetup()
+        }}
+      >
+        <Card>
+          <CardBody>
+            <SegmentedControl
+              label="AI account"
+              options={METHOD_OPTIONS}
+              value={values.method}
+              onChange={changeMethod}
+            />
+            {values.method === 'chatGpt' ? (
+              <ChatGptIntroduction />
+            ) : (
+              <ApiKeyForm fields={values} setup={setup} onChange={changeValues} />
+            )}
+          </CardBody>
+        </Card>
+      </form>
+      <Card>
+        <CheckAheadRow isOn={factCheck.checkAhead} />
+      </Card>
+      <PrivacySection recipient={hasBaseUrl ? 'the service at your base URL' : 'OpenAI'} />
+    </View>
+  )
+}

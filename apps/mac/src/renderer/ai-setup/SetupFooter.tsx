@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react'
+import type { AiSetup } from '../../fact-check/types'
+import Button from '../ui/Button'
+import ButtonGroup from '../ui/ButtonGroup'
+import Caption from '../ui/Caption'
+import Notice from '../ui/Notice'
+import Progress from '../ui/Progress'
+import type { AiSetupValues } from './useAiSetup'
+
+interface Props {
+  formId: string
+  method: AiSetupValues['method']
+  setup: AiSetup
+  onCancel: () => void
+}
+
+export default function SetupFooter({ formId, method, setup, onCancel }: Props): ReactNode {
+  return (
+    <>
+      {setup.status === 'failed' && setup.field === null && (
+        <Notice tone="error" {...setup.explanation} />
+      )}
+      {setup.status === 'verifyingKey' ? (
+        <ButtonGroup>
+          <Progress>Verifying key…</Progress>
+          <Button variant="secondary" onClick={onCancel}>
+            Cancel
+          </Button>
+        </ButtonGroup>
+      ) : (
+        <Button variant="primary" type="submit" form={formId}>
+          {method === 'chatGpt' ? 'Continue with ChatGPT' : 'Save key'}
+        </Button>
+      )}
+      <Caption>
+        You agree that Tellpad uses this account to check page text automatically, on the sites you
+        turn on.
+      </Caption>
+    </>
+  )
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react'
+import BrowserArtwork from '../artwork/BrowserArtwork'
+import Button from '../ui/Button'
+import Card from '../ui/Card'
+import CardBody from '../ui/CardBody'
+import Headline from '../ui/Headline'
+import Progress from '../ui/Progress'
+import Steps from '../ui/Steps'
+import View from '../ui/View'
+
+interface Props {
+  onBack: () => void
+  onCancel: () => void
+}
+
+export default function SignInWaitView({ onBack, onCancel }: Props): ReactNode {
+  return (
+    <View
+      title="Sign in with ChatGPT"
+      onBack={onBack}
+      footer={
+        <Button variant="secondary" onClick={onCancel}>
+          Cancel
+        </Button>
+      }
+    >
+      <BrowserArtwork page="signIn" />
+      <Headline title="Finish in your browser">
+        ChatGPT’s sign-in page is open there. Tellpad never sees your password.
+      </Headline>
+      <Card>
+        <Steps>
+          <li>
+            Sign in with a <b>Plus</b> or <b>Pro</b> account
+          </li>
+          <li>
+            Let <b>Tellpad</b> use your plan
+          </li>
+        </Steps>
+        <CardBody>
+          <Progress>Waiting for the browser…</Progress>
+        </CardBody>
+      </Card>
+    </View>
+  )
+}

@@ -1,0 +1,43 @@
+import { pauseExplanations } from '@tellpad/shared/fact-check'
+import type { ReactNode } from 'react'
+import type { FactCheckState } from '../../fact-check/types'
+import { useSetViewName } from '../navigation'
+import Notice from '../ui/Notice'
+import View from '../ui/View'
+import AccountSection from './AccountSection'
+import CheckErrorNotice from './CheckErrorNotice'
+import PrivacySection from './PrivacySection'
+import { getProviderName } from './provider-name'
+import SpendingSection from './SpendingSection'
+import UnreadableAccountNotice from './UnreadableAccountNotice'
+
+/** The settings of the AI that the user has chosen. */
+export default function AiView({ factCheck }: { factCheck: FactCheckState }): ReactNode {
+  const setViewName = useSetViewName()
+  const { account, lastError, pauseReason } = factCheck
+  if (account.kind === 'none') return null
+
+  return (
+    <View title="AI" onBack={() => setViewName('home')}>
+      {account.kind === 'unreadable' ? (
+        <UnreadableAccountNotice />
+      ) : (
+        <>
+          {lastError && <CheckErrorNotice errorCode={lastError} />}
+          {pauseReason && (
+            <Notice
+              tone="info"
+              title={`Paused: ${pauseExplanations[pauseReason].title}`}
+              nextStep={pauseExplanations[pauseReason].nextStep}
+            />
+          )}
+          <AccountSection account={account} />
+        </>
+      )}
+      <SpendingSection factCheck={factCheck} />
+      <PrivacySection
+        recipient={account.kind === 'unreadable' ? 'your AI' : getProviderName(account)}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react'
+import type { WindowState } from '../../app/window-state'
+import CheckErrorNotice from '../ai/CheckErrorNotice'
+import CommandButton from '../commands/CommandButton'
+import { useSetViewName } from '../navigation'
+import Notice from '../ui/Notice'
+
+/** Explains a checklist item that stops the user now. */
+export default function SetupErrors({ state }: { state: WindowState }): ReactNode {
+  const setViewName = useSetViewName()
+  const { lastError } = state.factCheck
+  return (
+    <>
+      {!state.isAccessibilityGranted && state.phones.length > 0 && (
+        <Notice
+          tone="error"
+          title="Your phone can’t move the cursor"
+          nextStep="Turn on Tellpad under Accessibility. If it’s already on, relaunch Tellpad."
+        >
+          <CommandButton variant="link" command={{ type: 'requestAccessibility' }}>
+            Open System Settings
+          </CommandButton>
+          <CommandButton variant="link" command={{ type: 'relaunch' }}>
+            Relaunch
+          </CommandButton>
+        </Notice>
+      )}
+      {lastError && (
+        <CheckErrorNotice errorCode={lastError} onOpenAiSettings={() => setViewName('ai')} />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,4 @@
+.caption {
+  color: var(--text-muted);
+  font: var(--font-caption);
+}

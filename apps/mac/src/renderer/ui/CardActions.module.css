@@ -1,0 +1,5 @@
+.actions {
+  display: flex;
+  justify-content: space-between;
+  padding: 10px var(--space-3);
+}

@@ -1,0 +1,5 @@
+.section {
+  display: flex;
+  flex-direction: column;
+  gap: var(--space-2);
+}

@@ -1,0 +1,57 @@
+.view {
+  display: flex;
+  flex-direction: column;
+  height: 100vh;
+  timeline-scope: --content-scroll;
+}
+
+.header {
+  display: flex;
+  flex: none;
+  align-items: center;
+  gap: var(--space-3);
+  height: 52px;
+  padding-inline: var(--screen-margin);
+  border-bottom: 1px solid transparent;
+  animation: show-divider 1ms linear both;
+  animation-timeline: --content-scroll;
+  animation-range: 0 8px;
+}
+
+.title {
+  flex: 1;
+  font: var(--font-title);
+  letter-spacing: -0.02em;
+}
+
+.content {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  gap: var(--space-4);
+  padding: var(--space-1) var(--screen-margin) var(--space-4);
+  overflow-y: auto;
+  outline-offset: -2px;
+  scroll-padding-block: var(--space-10);
+  scroll-timeline: --content-scroll;
+  scrollbar-color: var(--text-muted) transparent;
+  scrollbar-width: thin;
+}
+
+.footer {
+  display: grid;
+  gap: var(--space-2);
+  padding: var(--space-3) var(--screen-margin) var(--space-4);
+  border-top: 1px solid transparent;
+  text-align: center;
+  animation: show-divider 1ms linear both reverse;
+  animation-timeline: --content-scroll;
+  animation-range: calc(100% - 8px) 100%;
+}
+
+/* The header and the footer each show a divider only while content is scrolled under them. */
+@keyframes show-divider {
+  to {
+    border-color: var(--divider);
+  }
+}

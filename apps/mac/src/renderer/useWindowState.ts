@@ -1,0 +1,21 @@
+import { useEffect, useState } from 'react'
+import type { WindowApi } from '../app/window-api'
+import type { WindowState } from '../app/window-state'
+
+type WindowStateResult = WindowState | 'loading' | 'unavailable'
+
+/** Follows the main process's state. */
+export function useWindowState(api: WindowApi): WindowStateResult {
+  const [result, setResult] = useState<WindowStateResult>('loading')
+
+  useEffect(() => {
+    // A change that arrives before the reply to `getState` is newer than that reply.
+    function setInitialResult(initialResult: WindowStateResult): void {
+      setResult((current) => (current === 'loading' ? initialResult : current))
+    }
+    api.getState().then(setInitialResult, () => setInitialResult('unavailable'))
+    return api.onStateChange(setResult)
+  }, [api])
+
+  return result
+}

@@ -1,0 +1,70 @@
+import { randomBytes, randomUUID } from 'node:crypto'
+import { join } from 'node:path'
+import { createBase64Schema, portSchema, SECRET_BYTES } from '@tellpad/shared/protocol'
+import { z } from 'zod'
+import { readJsonFile, writeJsonFile, type ReadResult } from '../storage/json-file'
+import type { SecretCipher } from '../storage/secret-cipher'
+
+const pairingFileSchema = z.object({
+  formatVersion: z.literal(1),
+  id: z.uuid(),
+  port: portSchema.nullable(),
+  hasPairedPhone: z.boolean(),
+  encryptedSecret: z.string(),
+})
+
+const secretSchema = createBase64Schema(SECRET_BYTES)
+
+export interface Pairing {
+  id: string
+  /** Null until the server first listens. */
+  port: number | null
+  hasPairedPhone: boolean
+  /** Base64, as in the QR code. */
+  secret: string
+}
+
+/** Reads and writes pairing.json. */
+export class PairingStore {
+  private readonly filePath: string
+
+  constructor(
+    dataDirectory: string,
+    private readonly secretCipher: SecretCipher,
+  ) {
+    this.filePath = join(dataDirectory, 'pairing.json')
+  }
+
+  loadPairing(): ReadResult<Pairing> {
+    const file = readJsonFile(this.filePath, pairingFileSchema)
+    if (file.status !== 'loaded') return file
+
+    const { id, port, hasPairedPhone, encryptedSecret } = file.content
+    try {
+      const plaintext = this.secretCipher.decryptString(Buffer.from(encryptedSecret, 'base64'))
+      const secret = secretSchema.parse(plaintext)
+      return { status: 'loaded', content: { id, port, hasPairedPhone, secret } }
+    } catch {
+      return { status: 'unreadable' }
+    }
+  }
+
+  /** Throws if the keychain is unavailable or the file cannot be written. */
+  savePairing({ secret, ...fields }: Pairing): void {
+    const encryptedSecret = this.secretCipher.encryptString(secret).toString('base64')
+    writeJsonFile(this.filePath, { formatVersion: 1, ...fields, encryptedSecret })
+  }
+
+  /**
+   * Saves and returns a pairing with a new secret. It keeps the stored id and port if they are
+   * readable, so that a phone's next scan replaces its record of this Mac instead of adding one.
+   */
+  createPairing(): Pairing {
+    const file = readJsonFile(this.filePath, pairingFileSchema)
+    const { id, port } = file.status === 'loaded' ? file.content : { id: randomUUID(), port: null }
+    const secret = randomBytes(SECRET_BYTES).toString('base64')
+    const pairing = { id, port, hasPairedPhone: false, secret }
+    this.savePairing(pairing)
+    return pairing
+  }
+}

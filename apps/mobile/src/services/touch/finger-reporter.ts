@@ -5,7 +5,6 @@ import {
   type TouchPoint,
   type TouchZone,
 } from '@tellpad/shared/protocol'
-import { getMonotonicTimeMs } from '../link/monotonic-clock'
 import { Timer } from '../link/timer'
 import { getTouchId, type RawTouch } from './raw-touch'
 import { getZoneAtPoint, type ZoneLayout } from './zone-layout'
@@ -86,7 +85,7 @@ export class FingerReporter {
 
   /** Sends the changes since the last call, one message for each zone that has any. */
   reportChanges(eventTimestamp: number): void {
-    const nowMs = getMonotonicTimeMs()
+    const nowMs = performance.now()
     this.clockOffsetMs = eventTimestamp - nowMs
     this.sendPendingPhases(eventTimestamp, nowMs)
     if (this.fingers.size === 0) this.resendTimer.stop()
@@ -100,7 +99,7 @@ export class FingerReporter {
   }
 
   private resendStationaryFingers(): void {
-    const nowMs = getMonotonicTimeMs()
+    const nowMs = performance.now()
     for (const finger of this.fingers.values()) {
       if (finger.resendTimeMs <= nowMs) this.markZoneMoved(finger.zone)
     }

@@ -1,0 +1,34 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import type { ReactElement } from 'react'
+import { usePairedMacs } from '../../contexts/app-context'
+import { useAppNavigation } from '../../navigation/routes'
+import Card from '../ui/Card'
+import Section from '../ui/Section'
+import DeletableRow from './DeletableRow'
+import MacRow from './MacRow'
+
+export default function MacList(): ReactElement {
+  const navigation = useAppNavigation()
+  const { macs, unreadableIds, deleteMac } = usePairedMacs((state) => state)
+
+  return (
+    <Section footnote="Tap a Mac to connect. Swipe left to delete it.">
+      <Card>
+        {macs.map((mac) => (
+          <MacRow key={mac.id} mac={mac} />
+        ))}
+        {unreadableIds.map((macId) => (
+          <DeletableRow
+            key={macId}
+            icon={CircleAlert}
+            title="Unknown Mac"
+            description="Can’t be read. Tap to re-scan."
+            descriptionColor="red"
+            onPress={() => navigation.navigate('Scan')}
+            onDelete={() => void deleteMac(macId)}
+          />
+        ))}
+      </Card>
+    </Section>
+  )
+}

@@ -1,0 +1,66 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw'
+import Settings from 'lucide-react-native/icons/settings'
+import type { ReactElement } from 'react'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
+import SecretMissingIllustration from '../connecting/illustrations/SecretMissingIllustration'
+import CrossFigure from '../illustrations/CrossFigure'
+import PadlockFigure from '../illustrations/PadlockFigure'
+import BackBar from '../ui/BackBar'
+import Button from '../ui/Button'
+import Instructions from '../ui/Instructions'
+import ScreenHeading from '../ui/ScreenHeading'
+import ScreenLayout from '../ui/ScreenLayout'
+import ScanIllustration from './ScanIllustration'
+
+const PROBLEM_CONTENT = {
+  denied: {
+    illustration: (
+      <ScanIllustration>
+        <PadlockFigure color="red" transform="translate(296 174) scale(2.3)" />
+      </ScanIllustration>
+    ),
+    title: 'Camera access is off',
+    description: 'Tellpad only uses the camera to read the code on your Mac. Nothing is saved.',
+    steps: ['Open Tellpad in Settings', 'Allow the camera, then come back'],
+    button: { label: 'Open Settings', icon: Settings },
+  },
+  unavailable: {
+    illustration: (
+      <ScanIllustration>
+        <CrossFigure transform="translate(292 194) scale(2.1)" />
+      </ScanIllustration>
+    ),
+    title: 'No camera available',
+    description: 'Pairing needs a working camera to read the code on your Mac.',
+    steps: ['Close other apps using the camera', 'Check the camera isn’t restricted'],
+    button: { label: 'Try again', icon: RotateCw },
+  },
+  saveFailed: {
+    illustration: <SecretMissingIllustration />,
+    title: 'Couldn’t save the key',
+    description: 'The code was fine, but this phone couldn’t store it securely.',
+    steps: ['Free up some storage space', 'Keep the phone unlocked'],
+    button: { label: 'Scan again', icon: RotateCw },
+  },
+}
+
+interface Props {
+  problem: keyof typeof PROBLEM_CONTENT
+  onRecover: () => void
+}
+
+export default function ScanProblem({ problem, onRecover }: Props): ReactElement {
+  const { illustration, title, description, steps, button } = PROBLEM_CONTENT[problem]
+  useAnnouncement(title)
+
+  return (
+    <ScreenLayout
+      topBar={<BackBar />}
+      illustration={illustration}
+      buttons={<Button {...button} onPress={onRecover} />}
+    >
+      <ScreenHeading overline="Pair" title={title} description={description} />
+      <Instructions steps={steps} />
+    </ScreenLayout>
+  )
+}

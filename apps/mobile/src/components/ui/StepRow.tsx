@@ -1,0 +1,67 @@
+import Check from 'lucide-react-native/icons/check'
+import type { ReactElement } from 'react'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { useLayout } from '../../hooks/useLayout'
+import { spacing, useTheme, type ColorName } from '../../theme'
+import AppText from './AppText'
+import Icon from './Icon'
+
+const MARKER_SIZE_PT = 26
+
+const STATUS_COLORS = {
+  instruction: { marker: 'text', number: 'card', text: 'text' },
+  waiting: { marker: 'inset', number: 'textMuted', text: 'textMuted' },
+  running: { marker: 'blue', number: 'onAccent', text: 'text' },
+  done: { marker: 'green', number: 'onAccent', text: 'text' },
+} satisfies Record<string, Record<string, ColorName>>
+
+interface Props {
+  number: number
+  text: string
+  status: keyof typeof STATUS_COLORS
+}
+
+export default function StepRow({ number, text, status }: Props): ReactElement {
+  const { colors } = useTheme()
+  const { isCompact } = useLayout()
+  const colorNames = STATUS_COLORS[status]
+
+  return (
+    <View
+      accessible
+      aria-busy={status === 'running'}
+      style={[styles.row, isCompact && styles.compactRow]}
+    >
+      <View style={[styles.marker, { backgroundColor: colors[colorNames.marker] }]}>
+        {status === 'done' ? (
+          <Icon glyph={Check} size={18} color={colorNames.number} />
+        ) : (
+          <AppText variant="smallLabel" color={colorNames.number} allowFontScaling={false}>
+            {number}
+          </AppText>
+        )}
+      </View>
+      <AppText
+        variant={isCompact ? 'smallLabel' : 'label'}
+        color={colorNames.text}
+        style={styles.text}
+      >
+        {text}
+      </AppText>
+      {status === 'running' && <ActivityIndicator color={colors.blue} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing[3], padding: spacing[4] },
+  compactRow: { paddingHorizontal: spacing[3], paddingVertical: spacing[2] },
+  marker: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: MARKER_SIZE_PT,
+    height: MARKER_SIZE_PT,
+    borderRadius: MARKER_SIZE_PT / 2,
+  },
+  text: { flex: 1 },
+})

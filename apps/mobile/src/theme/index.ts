@@ -1,0 +1,53 @@
+import { darkColors, lightColors, palette, type ThemeColors } from '@tellpad/shared/theme'
+import { createContext, use } from 'react'
+import type { TextStyle } from 'react-native'
+
+export { palette, radii, sizes, spacing, verdictShapes } from '@tellpad/shared/theme'
+
+export type ColorName = keyof ThemeColors
+
+export interface Theme {
+  isDark: boolean
+  colors: ThemeColors
+}
+
+export const lightTheme: Theme = { isDark: false, colors: lightColors }
+export const darkTheme: Theme = { isDark: true, colors: darkColors }
+
+/** Black in both colour schemes, with the dimmest text that still has a contrast of 4.5:1. */
+export const trackpadTheme: Theme = {
+  isDark: true,
+  colors: {
+    ...darkColors,
+    background: palette.black,
+    text: palette.stone400,
+    textMuted: palette.stone500,
+  },
+}
+
+/** Dims the content behind a dialog, and the camera image around the viewfinder. */
+export const SCRIM_COLOR = `${palette.ink950}d9`
+
+export const textStyles = {
+  title: { fontSize: 32, lineHeight: 36, fontWeight: '800', letterSpacing: -1 },
+  compactTitle: { fontSize: 26, lineHeight: 30, fontWeight: '800', letterSpacing: -0.8 },
+  heading: { fontSize: 21, lineHeight: 26, fontWeight: '800', letterSpacing: -0.5 },
+  button: { fontSize: 17, lineHeight: 22, fontWeight: '700', letterSpacing: -0.2 },
+  label: { fontSize: 16, lineHeight: 21, fontWeight: '600', letterSpacing: -0.2 },
+  body: { fontSize: 16, lineHeight: 22, letterSpacing: -0.2 },
+  smallLabel: { fontSize: 14, lineHeight: 19, fontWeight: '600', letterSpacing: -0.1 },
+  caption: { fontSize: 14, lineHeight: 19, letterSpacing: -0.1 },
+  overline: {
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '700',
+    letterSpacing: 1.3,
+    textTransform: 'uppercase',
+  },
+} satisfies Record<string, TextStyle>
+
+export const ThemeContext = createContext(lightTheme)
+
+export function useTheme(): Theme {
+  return use(ThemeContext)
+}

@@ -6,7 +6,7 @@ import { PhaseSequence, type EndPhase } from './phase-sequence'
 /** Two fingertips cannot be closer than this, and the ratio of smaller spans is unbounded. */
 const MIN_SPAN_MM = 5
 
-/** Zooms the content in proportion to the distance between two fingers. */
+/** Zooms the content: `1 + delta` is the factor by which the distance between the fingers grew. */
 export class Magnifier {
   private readonly sequence: PhaseSequence<number>
 
@@ -21,8 +21,7 @@ export class Magnifier {
       subtractVectors(first.position, first.consumeDelta()),
       subtractVectors(second.position, second.consumeDelta()),
     )
-    // With a logarithm, the sum of the deltas does not depend on the message rate.
-    const delta = Math.log(getSpanMm(first.position, second.position) / previousSpanMm)
+    const delta = getSpanMm(first.position, second.position) / previousSpanMm - 1
     if (delta !== 0) this.sequence.sendDelta(delta)
   }
 

@@ -19,9 +19,10 @@ export class MouseButtons {
 
   /** Presses `button` with a click haptic. `timeMs` is when the finger landed. */
   pressButton(button: MouseButton, timeMs: number): void {
-    if (this.joinPress(button)) return
-    const { doubleClickIntervalMs } = this.options.getSettings()
-    this.startPress(button, this.clickCounter.countClick(button, timeMs, doubleClickIntervalMs))
+    if (!this.joinPress(button)) {
+      const { doubleClickIntervalMs } = this.options.getSettings()
+      this.startPress(button, this.clickCounter.countClick(button, timeMs, doubleClickIntervalMs))
+    }
     this.options.onHaptic('click')
   }
 

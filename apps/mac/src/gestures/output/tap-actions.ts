@@ -70,6 +70,7 @@ export class TapActions {
   }
 
   private performSecondaryClick({ startTimeMs }: Tap): void {
-    if (this.options.getSettings().secondaryClick) this.buttons.clickButton('right', startTimeMs)
+    const { tapToClick, secondaryClick } = this.options.getSettings()
+    if (tapToClick && secondaryClick) this.buttons.clickButton('right', startTimeMs)
   }
 }

@@ -8,6 +8,7 @@ const DRAG_START_MM = 1.3
 /** Travel is discarded at this interval, so the slow drift of a resting thumb never adds up. */
 const TRAVEL_RESET_INTERVAL_MS = 1000
 
+/** Vibrates, and starts the drag at once if the finger has already moved far enough. */
 export function armDrag(
   drag: { finger: Finger; isTapDrag: boolean },
   context: PadContext,

@@ -38,7 +38,8 @@ export function handleLifting(
   }
 }
 
-/** The gesture is complete or turned off, and its fingers are ignored until all have lifted. */
-export function handleFinished({ fingers }: PadContext): PadState {
-  return { name: fingers.length > 0 ? 'finished' : 'idle' }
+/** The gesture is complete or turned off, and its fingers are ignored until only one remains. */
+export function handleFinished(event: FingerEvent, context: PadContext): PadState {
+  if (event.type === 'up' && context.fingers.length <= 1) return startLifting(event, context)
+  return { name: 'finished' }
 }

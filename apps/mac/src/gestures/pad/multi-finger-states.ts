@@ -25,7 +25,7 @@ const SWIPE_DISTANCE_MM = 6
 const PARTIAL_MOTION_MM = 4
 const PARTIAL_MOTION_TIMEOUT_MS = 40
 /** A pinch with one stationary finger needs both to land within this interval. */
-const PINCH_LANDING_INTERVAL_MS = 300
+const PINCH_LANDING_INTERVAL_MS = 150
 /** In that pinch, at least this fraction of the travel changes the distance between the fingers. */
 const MIN_PINCH_SPAN_RATIO = 0.7
 

@@ -47,6 +47,6 @@ export function runTransition(state: PadState, event: FingerEvent, context: PadC
     case 'lifting':
       return handleLifting(state, event, context)
     case 'finished':
-      return handleFinished(context)
+      return handleFinished(event, context)
   }
 }

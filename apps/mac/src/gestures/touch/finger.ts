@@ -35,7 +35,8 @@ export class Finger {
 
   /** Whether a finger that lands now belongs to the same gesture as this one. */
   isLanding(): boolean {
-    return this.getAgeMs() <= LANDING_WINDOW_MS
+    // Three frames at 60 Hz can measure slightly over 50 ms.
+    return Math.round(this.getAgeMs()) <= LANDING_WINDOW_MS
   }
 
   getAgeMs(): number {

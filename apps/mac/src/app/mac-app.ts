@@ -16,7 +16,7 @@ export interface MacApp {
   /** Closes every session, which releases its buttons. */
   handleSleep(): void
   handleWake(): void
-  handleWindowShown(): void
+  handleWindowFocused(): void
   /** Removes the pairing code from the state. */
   handleWindowHidden(): void
   /** Releases every button before it returns, and resolves when both servers are closed. */
@@ -76,7 +76,7 @@ export async function startMacApp(platform: MacPlatform): Promise<MacApp> {
       pollSystem()
       pairing.restartAdvertisement()
     },
-    handleWindowShown() {
+    handleWindowFocused() {
       // Only the window uses this value, and reading it is slow, so it is not polled.
       launchAtLogin.refreshValue()
       pollSystem()

@@ -3,6 +3,15 @@ import type { MacPlatform } from './mac-platform'
 import type { MacServices } from './mac-services'
 import type { WindowCommand } from './window-commands'
 
+/** macOS reports no error when it refuses a login item, so the result is read back. */
+function setLaunchAtLogin(isEnabled: boolean, services: MacServices, platform: MacPlatform): void {
+  platform.setLaunchAtLogin(isEnabled)
+  services.launchAtLogin.refreshValue()
+  if (services.launchAtLogin.getValue() !== isEnabled) {
+    throw new Error(`macOS did not set the login item to isEnabled = ${isEnabled}`)
+  }
+}
+
 /** Rejects if the command's change cannot be saved. */
 export async function runCommand(
   command: WindowCommand,
@@ -22,8 +31,7 @@ export async function runCommand(
     case 'setAlwaysTapToClick':
       return services.trackpad.setAlwaysTapToClick(command.isEnabled)
     case 'setLaunchAtLogin':
-      platform.setLaunchAtLogin(command.isEnabled)
-      return services.launchAtLogin.refreshValue()
+      return setLaunchAtLogin(command.isEnabled, services, platform)
     case 'openDestination':
       return openDestination(platform, command.destination)
     case 'relaunch':

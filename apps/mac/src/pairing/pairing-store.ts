@@ -1,8 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto'
-import { join } from 'node:path'
 import { createBase64Schema, portSchema, SECRET_BYTES } from '@tellpad/shared/protocol'
 import { z } from 'zod'
-import { readJsonFile, writeJsonFile, type ReadResult } from '../storage/json-file'
+import { createDataFile, type DataFile } from '../fact-check/data-file'
+import type { ReadResult } from '../storage/json-file'
 import type { SecretCipher } from '../storage/secret-cipher'
 
 const pairingFileSchema = z.object({
@@ -26,20 +26,20 @@ export interface Pairing {
 
 /** Reads and writes pairing.json. */
 export class PairingStore {
-  private readonly filePath: string
+  private readonly file: DataFile<z.infer<typeof pairingFileSchema>>
 
   constructor(
     dataDirectory: string,
     private readonly secretCipher: SecretCipher,
   ) {
-    this.filePath = join(dataDirectory, 'pairing.json')
+    this.file = createDataFile(dataDirectory, 'pairing.json', pairingFileSchema)
   }
 
   loadPairing(): ReadResult<Pairing> {
-    const file = readJsonFile(this.filePath, pairingFileSchema)
-    if (file.status !== 'loaded') return file
+    const stored = this.file.read()
+    if (stored.status !== 'loaded') return stored
 
-    const { id, port, hasPairedPhone, encryptedSecret } = file.content
+    const { id, port, hasPairedPhone, encryptedSecret } = stored.content
     try {
       const plaintext = this.secretCipher.decryptString(Buffer.from(encryptedSecret, 'base64'))
       const secret = secretSchema.parse(plaintext)
@@ -52,7 +52,7 @@ export class PairingStore {
   /** Throws if the keychain is unavailable or the file cannot be written. */
   savePairing({ secret, ...fields }: Pairing): void {
     const encryptedSecret = this.secretCipher.encryptString(secret).toString('base64')
-    writeJsonFile(this.filePath, { formatVersion: 1, ...fields, encryptedSecret })
+    this.file.write({ formatVersion: 1, ...fields, encryptedSecret })
   }
 
   /**
@@ -60,8 +60,9 @@ export class PairingStore {
    * readable, so that a phone's next scan replaces its record of this Mac instead of adding one.
    */
   createPairing(): Pairing {
-    const file = readJsonFile(this.filePath, pairingFileSchema)
-    const { id, port } = file.status === 'loaded' ? file.content : { id: randomUUID(), port: null }
+    const stored = this.file.read()
+    const { id, port } =
+      stored.status === 'loaded' ? stored.content : { id: randomUUID(), port: null }
     const secret = randomBytes(SECRET_BYTES).toString('base64')
     const pairing = { id, port, hasPairedPhone: false, secret }
     this.savePairing(pairing)

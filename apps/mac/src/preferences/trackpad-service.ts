@@ -1,8 +1,6 @@
-import { renameSync } from 'node:fs'
-import { join } from 'node:path'
 import { z } from 'zod'
 import type { TrackpadState } from '../app/window-state'
-import { readJsonFile, writeJsonFile } from '../storage/json-file'
+import { createDataFile, type DataFile } from '../fact-check/data-file'
 import type { PreferenceReader } from './preference-reader'
 import { readTrackpadPreferences } from './trackpad-preferences'
 
@@ -13,16 +11,16 @@ const trackpadFileSchema = z.object({
 
 /** Caches the Mac's trackpad preferences, with the override in trackpad.json applied. */
 export class TrackpadService {
-  private readonly filePath: string
+  private readonly file: DataFile<z.infer<typeof trackpadFileSchema>>
   private state: TrackpadState
 
   constructor(
     dataDirectory: string,
     private readonly preferenceReader: PreferenceReader,
   ) {
-    this.filePath = join(dataDirectory, 'trackpad.json')
-    const file = readJsonFile(this.filePath, trackpadFileSchema)
-    this.state = this.readState(file.status === 'loaded' && file.content.alwaysTapToClick)
+    this.file = createDataFile(dataDirectory, 'trackpad.json', trackpadFileSchema)
+    const stored = this.file.read()
+    this.state = this.readState(stored.status === 'loaded' && stored.content.alwaysTapToClick)
   }
 
   /** Does no I/O, so the touch path can call it. */
@@ -36,11 +34,7 @@ export class TrackpadService {
 
   /** If the save fails, it throws and changes nothing. */
   setAlwaysTapToClick(alwaysTapToClick: boolean): void {
-    // A damaged file, or one from a later version, is kept under another name.
-    if (readJsonFile(this.filePath, trackpadFileSchema).status === 'unreadable') {
-      renameSync(this.filePath, `${this.filePath}.unreadable`)
-    }
-    writeJsonFile(this.filePath, { formatVersion: 1, alwaysTapToClick })
+    this.file.write({ formatVersion: 1, alwaysTapToClick })
     this.state = this.readState(alwaysTapToClick)
   }
 

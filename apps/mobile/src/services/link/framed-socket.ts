@@ -1,7 +1,7 @@
 import { FrameDecoder } from '@tellpad/shared/protocol'
 import type { OpenSocket, SocketAddress, TcpSocket } from './types'
 
-export interface FrameListener {
+interface FrameListener {
   onConnect?(): void
   onFrame(body: Uint8Array): void
   onDrain?(): void

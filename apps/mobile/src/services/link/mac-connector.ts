@@ -42,8 +42,8 @@ export class MacConnector {
     this.browser.refreshBrowse()
   }
 
+  /** A round tries each known address once. One that is in progress runs to its end instead. */
   startRound(): void {
-    // A round that an announcement started runs to its end.
     if (!this.attempt) {
       this.addresses.startRound()
       this.tryNextAddress()
@@ -64,10 +64,11 @@ export class MacConnector {
     if (this.graceTimer.isRunning) return
 
     // TCP backs off while a host is down, so a new socket is faster even to the same address.
-    if (this.attempt.isSocketConnected) this.preemptAttempt()
-    else this.deferAttempt(this.attempt)
+    if (!this.attempt.isSocketConnected) return this.deferAttempt(this.attempt)
+    this.preemptAttempt()
   }
 
+  /** Defers an attempt that is past its grace period, if another address is still untried. */
   private preemptAttempt(): void {
     if (this.attempt && this.addresses.hasUntriedAlternative(this.attempt.address)) {
       this.addresses.removeAddress(this.attempt.address)
@@ -84,8 +85,9 @@ export class MacConnector {
   private tryNextAddress(): void {
     this.clearAttempt()
     const address = this.addresses.takeAddress()
+    if (!address && this.refusal) return this.listener.onRefused(this.refusal)
+
     if (address) this.startAttempt(address)
-    else if (this.refusal) return this.listener.onRefused(this.refusal)
     else this.listener.onRoundFailed()
     this.listener.onProgress('discovering')
   }

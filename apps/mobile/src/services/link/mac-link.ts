@@ -58,6 +58,7 @@ class TcpMacLink implements MacLink {
     this.stopLink({ state: 'idle' })
   }
 
+  /** `active` restarts a search: the attempt that raised a permission prompt may never end. */
   private handleAppActivity(activity: AppActivity): void {
     const { phase } = this
     if (phase.name === 'stopped') return

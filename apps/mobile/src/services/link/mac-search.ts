@@ -21,6 +21,7 @@ export class MacSearch {
   private readonly retrySchedule = new RetrySchedule(() => this.connector.startRound())
   private readonly timeoutTimer = new Timer(() => this.handleTimeout())
   private readonly permissionTimer = new Timer(() => void this.checkPermission())
+  /** Whether the search has run, with the app active, ever since the check started. */
   private isPermissionCheckTrusted = false
 
   constructor(

@@ -1,11 +1,11 @@
 import type { TouchZone } from '@tellpad/shared/protocol'
 
-export interface SurfaceSize {
+interface SurfaceSize {
   width: number
   height: number
 }
 
-export interface SafeAreaInsets {
+interface SafeAreaInsets {
   top: number
   right: number
   bottom: number

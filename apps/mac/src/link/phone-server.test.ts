@@ -1,0 +1,78 @@
+import { waitUntil } from '../../../../dev/wait-until'
+import { startMacStandIn } from '../../../../dev/mac/mac-stand-in'
+import {
+  createButtonHold,
+  createTouch,
+  deliverMessages,
+  setUpMac,
+} from './test-support/mac-fixture'
+
+const mac = setUpMac()
+
+test.each([true, false])(
+  'a session starts with the accessibility status %p',
+  async (accessibility) => {
+    mac.standIn.sendMessage({ t: 'status', accessibility })
+    const phone = await mac.connectPhone()
+    expect(phone.receivedMessages).toEqual([{ t: 'status', accessibility }])
+  },
+)
+
+test('a verdict reaches every phone', async () => {
+  const phones = [await mac.connectPhone(), await mac.connectPhone()]
+  const verdict = { t: 'verdict', level: 'false', claimId: 'claim-1' }
+  mac.standIn.sendMessage(verdict)
+  for (const phone of phones) {
+    await deliverMessages(phone)
+    expect(phone.receivedMessages).toContainEqual(verdict)
+  }
+})
+
+test('a phone has fact alerts off until it says otherwise', async () => {
+  await mac.connectPhone()
+  expect(mac.getPhones()).toEqual([{ sessionId: 1, address: '127.0.0.1', hasFactAlerts: false }])
+})
+
+test('a connect, a fact alerts change and a disconnect are each reported', async () => {
+  const reports = []
+  mac.standIn.phoneServer.onPhonesChange(() =>
+    reports.push(mac.getPhones().map((phone) => phone.hasFactAlerts)),
+  )
+  const phone = await mac.connectPhone()
+  await deliverMessages(phone, { t: 'factAlerts', enabled: true })
+  phone.socket.end()
+  await waitUntil(() => mac.getPhones().length === 0)
+  expect(reports).toEqual([[false], [true], []])
+})
+
+test('closeConnections releases a held button before it returns', async () => {
+  await deliverMessages(await mac.connectPhone(), ...createButtonHold(0))
+  mac.standIn.phoneServer.closeConnections()
+  expect(mac.getButtonStates()).toEqual(['down', 'up'])
+})
+
+test('closing the server leaves no timer', async () => {
+  await mac.connectSocket()
+  await deliverMessages(await mac.connectPhone(), ...createButtonHold(0))
+  await mac.standIn.stopServer()
+  expect(jest.getTimerCount()).toBe(0)
+})
+
+test('a dead session cannot release a button that a live session pressed later', async () => {
+  const deadPhone = await mac.connectPhone()
+  const livePhone = await mac.connectPhone()
+  await deliverMessages(deadPhone, ...createButtonHold(0))
+  await deliverMessages(livePhone, ...createButtonHold(0))
+
+  deadPhone.socket.destroy()
+  await waitUntil(() => mac.getPhones().length === 1)
+  expect(mac.getButtonStates()).toEqual(['down', 'down'])
+
+  await deliverMessages(livePhone, createTouch(200, 'left', 'ended'))
+  expect(mac.getButtonStates()).toEqual(['down', 'down', 'up'])
+})
+
+test('listening on a taken port rejects with EADDRINUSE', async () => {
+  const { port } = mac.standIn.getPayload()
+  await expect(startMacStandIn({ port })).rejects.toMatchObject({ code: 'EADDRINUSE' })
+})

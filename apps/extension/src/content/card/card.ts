@@ -1,0 +1,111 @@
+import { checkErrorExplanations, type CheckErrorCode } from '@tellpad/shared/fact-check'
+import { addTrustedListener } from '../cursor-events'
+import { containsPoint, getBoundingRect, inflateRect, type Point } from '../geometry'
+import type { PageSentence } from '../page-sentence'
+import type { FlatTree } from '../text/flat-tree'
+import { CARD_GAP_PX, getCardPosition } from './card-position'
+import { showOverlay } from './overlay'
+import { createErrorCard, createVerdictCard } from './views'
+
+interface OpenCard {
+  view: HTMLElement
+  /** Identifies the content: an error code, or a serialized verdict. */
+  contentKey: string
+  removeOverlay: () => void
+}
+
+/** The card of the latest rest. It outlives that rest, so that the cursor can reach its links. */
+export class Card {
+  /** Null once the user has dismissed the card of this rest. */
+  private anchor: { sentence: PageSentence; cursor: Point } | null = null
+  private openCard: OpenCard | null = null
+  private readonly dismissedContentKeys = new Set<string>()
+
+  constructor(
+    private readonly tree: FlatTree,
+    signal: AbortSignal,
+  ) {
+    addTrustedListener('keydown', (event) => this.handleKeyDown(event), { signal })
+  }
+
+  setAnchor(sentence: PageSentence, cursor: Point): void {
+    if (sentence !== this.anchor?.sentence) this.close()
+    this.anchor = { sentence, cursor }
+  }
+
+  /** Closes the card if the sentence has no verdict that calls for one. */
+  showVerdict(): void {
+    const sentence = this.anchor?.sentence
+    if (!sentence?.alertVerdict) return this.close()
+    const view = createVerdictCard(sentence.text, sentence.alertVerdict, () => this.dismiss())
+    this.open(view, JSON.stringify(sentence.alertVerdict))
+  }
+
+  showError(code: CheckErrorCode): void {
+    const view = createErrorCard(checkErrorExplanations[code], () => this.dismiss())
+    this.open(view, code)
+  }
+
+  isErrorDismissed(code: CheckErrorCode): boolean {
+    return this.dismissedContentKeys.has(code)
+  }
+
+  isAtPoint(point: Point): boolean {
+    if (!this.openCard) return false
+    const rect = this.openCard.view.getBoundingClientRect()
+    return containsPoint([inflateRect(rect, CARD_GAP_PX, CARD_GAP_PX)], point)
+  }
+
+  /** A cursor that pauses between the sentence and the card is still on its way to a link. */
+  closeUnlessNear(point: Point): void {
+    if (!this.openCard || !this.anchor) return
+    const cardRect = inflateRect(
+      this.openCard.view.getBoundingClientRect(),
+      CARD_GAP_PX,
+      CARD_GAP_PX,
+    )
+    const area = getBoundingRect([cardRect, ...this.anchor.sentence.measureRects()])
+    if (!containsPoint([area], point)) this.close()
+  }
+
+  updatePosition(): void {
+    if (!this.openCard || !this.anchor || !window.visualViewport) return
+    const { view } = this.openCard
+    const { width, height, scale } = window.visualViewport
+    const { x, y } = getCardPosition(
+      getBoundingRect(this.anchor.sentence.measureRects()),
+      this.anchor.cursor,
+      view.getBoundingClientRect(),
+      { width: width * scale, height: height * scale },
+    )
+    view.style.left = `${x}px`
+    view.style.top = `${y}px`
+  }
+
+  close(): void {
+    this.openCard?.removeOverlay()
+    this.openCard = null
+  }
+
+  private open(view: HTMLElement, contentKey: string): void {
+    if (!this.anchor || this.openCard?.contentKey === contentKey) return
+    this.close()
+    const removeOverlay = showOverlay(view, this.anchor.sentence, this.tree)
+    this.openCard = { view, contentKey, removeOverlay }
+    this.updatePosition()
+  }
+
+  private dismiss(): void {
+    if (this.openCard) this.dismissedContentKeys.add(this.openCard.contentKey)
+    this.anchor = null
+    this.close()
+  }
+
+  private handleKeyDown(event: KeyboardEvent): void {
+    if (event.key !== 'Escape' || !this.openCard) return
+    // The key closes the card only, not the page's dialog under it.
+    event.preventDefault()
+    event.stopPropagation()
+    this.dismiss()
+  }
+}

@@ -1,0 +1,102 @@
+import type { BackgroundMessage, CheckOutcome } from '../messages'
+import type { BackgroundLink } from './background-link'
+import { Card } from './card/card'
+import { StatusIndicator } from './card/status-indicator'
+import type { CursorListener } from './cursor-events'
+import type { Point } from './geometry'
+import { ParagraphStore, serializeParagraph } from './paragraph-store'
+import { RestTracker } from './rest-tracker'
+import { SentenceFinder, type SentenceMatch } from './sentence-finder'
+import { FlatTree } from './text/flat-tree'
+
+interface ContentPlatform {
+  link: BackgroundLink
+  watchCursor: (listener: CursorListener, signal: AbortSignal) => void
+  getShadowRoot: (element: Element) => ShadowRoot | null
+}
+
+/** Runs until the background sends `stop`, which aborts the returned signal. */
+export function startContentScript(platform: ContentPlatform): AbortSignal {
+  const { link } = platform
+  const lifetime = new AbortController()
+  const tree = new FlatTree(platform.getShadowRoot)
+  const store = new ParagraphStore()
+  const finder = new SentenceFinder(link, tree, store)
+  const card = new Card(tree, lifetime.signal)
+  const indicator = new StatusIndicator(tree)
+  const tracker = new RestTracker<SentenceMatch>({
+    findSentence: async (point) => (card.isAtPoint(point) ? null : finder.findSentence(point)),
+    measureSentence: ({ sentence }) => sentence.measureRects(),
+    onRest: handleRest,
+    onMiss: (point) => card.closeUnlessNear(point),
+    onLeave: handleLeave,
+  })
+
+  function handleRest({ sentence, paragraph, nextParagraphs }: SentenceMatch, point: Point): void {
+    link.send({
+      t: 'rest',
+      title: document.title,
+      paragraph: serializeParagraph(paragraph),
+      sentenceIndex: paragraph.sentences.indexOf(sentence),
+      nextParagraphs: nextParagraphs.map(serializeParagraph),
+    })
+    card.setAnchor(sentence, point)
+    card.showVerdict()
+  }
+
+  function handleLeave(): void {
+    link.send({ t: 'leave' })
+    indicator.hide()
+  }
+
+  function handleOutcome(outcome: CheckOutcome): void {
+    if (outcome.t === 'result') store.setVerdicts(outcome.paragraphId, outcome.verdicts)
+    const match = tracker.getSentence()
+    if (match?.paragraph.id !== outcome.paragraphId) return
+
+    indicator.hide()
+    if (outcome.t === 'result' || match.sentence.alertVerdict) card.showVerdict()
+    else if (card.isErrorDismissed(outcome.code)) indicator.showError(match.sentence, outcome.code)
+    else card.showError(outcome.code)
+  }
+
+  function handleRestStatus(isDelivered: boolean): void {
+    const sentence = tracker.getSentence()?.sentence
+    if (isDelivered && sentence && !sentence.alertVerdict) indicator.showChecking(sentence)
+    else indicator.hide()
+  }
+
+  function handleMessage(message: BackgroundMessage): void {
+    if (message.t === 'result' || message.t === 'checkError') handleOutcome(message)
+    if (message.t === 'restStatus') handleRestStatus(message.isDelivered)
+    if (message.t === 'stop') stopContentScript()
+  }
+
+  function handleMove(point: Point): void {
+    // The background starts during the rest delay, not after it.
+    link.connect()
+    if (!lifetime.signal.aborted) tracker.handleMove(point)
+  }
+
+  function handleScroll(): void {
+    tracker.handleScroll()
+    if (tracker.getSentence()) card.updatePosition()
+    else card.close()
+  }
+
+  function handleExit(): void {
+    tracker.handleExit()
+    card.close()
+  }
+
+  function stopContentScript(): void {
+    lifetime.abort()
+    handleExit()
+    store.clear()
+  }
+
+  link.events.on('message', handleMessage)
+  link.events.on('disconnect', () => tracker.endRest())
+  platform.watchCursor({ handleMove, handleScroll, handleExit }, lifetime.signal)
+  return lifetime.signal
+}

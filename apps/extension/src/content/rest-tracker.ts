@@ -1,0 +1,88 @@
+import type { CursorListener } from './cursor-events'
+import { containsPoint, type Point, type Rect } from './geometry'
+
+export const REST_DELAY_MS = 300
+/** How often a rest checks that the page has not moved or removed its sentence. */
+export const VERIFY_INTERVAL_MS = 200
+
+interface RestTrackerOptions<Sentence> {
+  findSentence: (point: Point) => Promise<Sentence | null>
+  measureSentence: (sentence: Sentence) => Rect[]
+  onRest: (sentence: Sentence, point: Point) => void
+  /** The cursor came to rest where there is no sentence. */
+  onMiss: (point: Point) => void
+  onLeave: () => void
+}
+
+/** Turns cursor events into rests. While the cursor moves, it only compares cached rectangles. */
+export class RestTracker<Sentence> implements CursorListener {
+  private point: Point | null = null
+  private rest: { sentence: Sentence; rects: Rect[] } | null = null
+  private restTimer: ReturnType<typeof setTimeout> | undefined
+  private verifyTimer: ReturnType<typeof setInterval> | undefined
+
+  constructor(private readonly options: RestTrackerOptions<Sentence>) {}
+
+  /** The sentence that the cursor rests on. */
+  getSentence(): Sentence | null {
+    return this.rest?.sentence ?? null
+  }
+
+  handleMove(point: Point): void {
+    this.point = point
+    if (this.rest && !containsPoint(this.rest.rects, point)) this.endRest()
+    this.restartRestTimer(point)
+  }
+
+  /** Postpones a rest, but starts none: the page may be scrolling itself. */
+  handleScroll(): void {
+    this.verifyRest()
+    if (this.restTimer !== undefined && this.point) this.restartRestTimer(this.point)
+  }
+
+  handleExit(): void {
+    this.point = null
+    this.stopRestTimer()
+    this.endRest()
+  }
+
+  endRest(): void {
+    if (!this.rest) return
+    this.rest = null
+    clearInterval(this.verifyTimer)
+    this.options.onLeave()
+  }
+
+  private restartRestTimer(point: Point): void {
+    this.stopRestTimer()
+    this.restTimer = setTimeout(() => void this.startRest(point), REST_DELAY_MS)
+  }
+
+  private stopRestTimer(): void {
+    clearTimeout(this.restTimer)
+    this.restTimer = undefined
+  }
+
+  private async startRest(point: Point): Promise<void> {
+    this.stopRestTimer()
+    this.verifyRest()
+    if (this.rest) return
+
+    const sentence = await this.options.findSentence(point)
+    if (this.point !== point) return
+    const rects = sentence ? this.options.measureSentence(sentence) : []
+    if (!sentence || !containsPoint(rects, point)) return this.options.onMiss(point)
+
+    this.rest = { sentence, rects }
+    this.verifyTimer = setInterval(() => {
+      if (this.restTimer === undefined) this.verifyRest()
+    }, VERIFY_INTERVAL_MS)
+    this.options.onRest(sentence, point)
+  }
+
+  private verifyRest(): void {
+    if (!this.rest || !this.point) return
+    this.rest.rects = this.options.measureSentence(this.rest.sentence)
+    if (!containsPoint(this.rest.rects, this.point)) this.endRest()
+  }
+}

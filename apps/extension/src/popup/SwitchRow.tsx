@@ -1,0 +1,41 @@
+import type { LucideIcon } from 'lucide-react'
+import { useId, type ReactNode } from 'react'
+import styles from './SwitchRow.module.css'
+
+interface Props {
+  icon: LucideIcon
+  title: string
+  description: string
+  isOn: boolean
+  onChange: (isOn: boolean) => void
+}
+
+export default function SwitchRow({
+  icon: Icon,
+  title,
+  description,
+  isOn,
+  onChange,
+}: Props): ReactNode {
+  const descriptionId = useId()
+  return (
+    <label className={styles.row}>
+      <Icon size={20} aria-hidden />
+      <span>
+        <span className={styles.title}>{title}</span>
+        <span className={styles.description} id={descriptionId}>
+          {description}
+        </span>
+      </span>
+      <input
+        className={styles.switch}
+        type="checkbox"
+        role="switch"
+        aria-label={title}
+        aria-describedby={descriptionId}
+        checked={isOn}
+        onChange={(event) => onChange(event.target.checked)}
+      />
+    </label>
+  )
+}

@@ -19,6 +19,8 @@ export interface StubAiOptions {
   isHolding: boolean
   /** `invalidKey` fails every route. The others fail only checks. */
   failure: FailureName | null
+  /** If true, each connection is cut before any response. */
+  isOffline: boolean
   hasModelList: boolean
   /** The default gives the sample article's verdicts, and none for other text. */
   createOutput: (sentences: string[]) => ResponseOutputItem[]
@@ -48,6 +50,7 @@ const DEFAULT_OPTIONS: StubAiOptions = {
   delayMs: 0,
   isHolding: false,
   failure: null,
+  isOffline: false,
   hasModelList: true,
   createOutput: (sentences) => createOutputItems(sentences.map(getSampleVerdict)),
 }
@@ -103,7 +106,9 @@ export async function startStubAiServer(
     requests.push(request)
     const isResponsesRoute = request.route === 'POST /v1/responses'
     const pageText = isResponsesRoute ? parsePageText(request.body) : null
-    if (pageText) {
+    if (options.isOffline) {
+      response.destroy()
+    } else if (pageText) {
       const check: RecordedCheck = { ...pageText, request, isClosed: false, release: () => {} }
       checks.push(check)
       response.once('close', () => (check.isClosed = true))

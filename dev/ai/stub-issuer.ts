@@ -13,6 +13,8 @@ const TOKEN_LIFETIME_SECONDS = 3_600
 
 export interface StubIssuerOptions {
   failure: 'accessDenied' | 'planScopeDenied' | 'wrongNonce' | 'wrongSignature' | null
+  /** If true, each connection is cut before any response. */
+  isOffline: boolean
   /** Replaces the answer of the token and revocation endpoints. */
   httpError: { status: number; body: object } | null
   /** Token responses wait for this promise. */
@@ -46,6 +48,7 @@ class IssuerRoutes {
   readonly tokenRequests: OAuthParameters[] = []
   readonly options: StubIssuerOptions = {
     failure: null,
+    isOffline: false,
     httpError: null,
     holdUntil: null,
     earliestRefreshSeconds: 3_240,
@@ -53,6 +56,7 @@ class IssuerRoutes {
   private tokenCount = 0
 
   async handleRequest({ route, url, body }: HttpRequest, response: ServerResponse): Promise<void> {
+    if (this.options.isOffline) return void response.destroy()
     const form = Object.fromEntries(new URLSearchParams(body))
     switch (route) {
       case 'GET /.well-known/openid-configuration':

@@ -5,7 +5,7 @@ import { readJsonFile, writeJsonFile, type ReadResult } from '../storage/json-fi
 
 export interface DataFile<Content> {
   read(): ReadResult<Content>
-  /** Renames an unreadable file to `NAME.TIMESTAMP.bak` before it writes. Throws on failure. */
+  /** Renames an unreadable file to `NAME.TIMESTAMP.unreadable` first. Throws on failure. */
   write(content: Content): void
 }
 
@@ -18,7 +18,8 @@ export function createDataFile<Content extends { formatVersion: number }>(
   return {
     read: () => readJsonFile(filePath, schema),
     write(content) {
-      if (this.read().status === 'unreadable') renameSync(filePath, `${filePath}.${Date.now()}.bak`)
+      if (this.read().status === 'unreadable')
+        renameSync(filePath, `${filePath}.${Date.now()}.unreadable`)
       writeJsonFile(filePath, content)
     },
   }

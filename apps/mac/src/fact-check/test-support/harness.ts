@@ -1,4 +1,4 @@
-import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { createNanoEvents } from 'nanoevents'
 import { startStubAiServer } from '../../../../../dev/ai/stub-ai-server'
@@ -9,6 +9,12 @@ import { createTemporaryDirectory } from '../../../../../dev/test-support/tempor
 import { waitUntil } from '../../../../../dev/wait-until'
 import { createFactCheckService } from '../fact-check-service'
 import { createToken, ExtensionClient } from './extension-client'
+
+/** Cases for `test.each`: a name and a file's text. */
+export const UNREADABLE_FILES = [
+  ['a damaged file', '{"formatVersion": 1, "dai'],
+  ['a file from a later version', '{"formatVersion": 2}'],
+]
 
 const cleanups = []
 
@@ -151,10 +157,15 @@ class Harness {
     await this.restartService()
   }
 
-  async restartWithFixture(fileName) {
-    const fixtureUrl = new URL(`fixtures/v1/${fileName}`, import.meta.url)
-    copyFileSync(fixtureUrl, join(this.dataDirectory, fileName))
-    await this.restartService()
+  async restartWithFixture(fileName, fixtureName = fileName) {
+    const fixtureUrl = new URL(`fixtures/v1/${fixtureName}`, import.meta.url)
+    await this.restartWithFile(fileName, readFileSync(fixtureUrl))
+  }
+
+  /** Replaces the data directory with a file, so that every write fails, even for root. */
+  breakDataDirectory() {
+    rmSync(this.dataDirectory, { recursive: true })
+    writeFileSync(this.dataDirectory, '')
   }
 }
 

@@ -6,9 +6,9 @@ import type { AiCredentials, ChatGptTokens, CredentialFile } from './credential-
 
 const KEY_SUFFIX_LENGTH = 4
 
-/** Empty for a key so short that its suffix would reveal most of it. */
+/** At most half of the key, since a local service can have a very short one. */
 function getKeySuffix(apiKey: string): string {
-  return apiKey.length < 2 * KEY_SUFFIX_LENGTH ? '' : apiKey.slice(-KEY_SUFFIX_LENGTH)
+  return apiKey.slice(Math.ceil(apiKey.length / 2)).slice(-KEY_SUFFIX_LENGTH)
 }
 
 /** Holds the chosen AI's credentials, and keeps a ChatGPT account's tokens valid. */

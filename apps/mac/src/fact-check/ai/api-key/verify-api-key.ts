@@ -15,6 +15,9 @@ import { cleanPastedText, parseApiKey, parseBaseUrl } from './form-input'
 
 export type ApiKeyForm = Extract<FactCheckCommand, { type: 'saveApiKey' }>
 
+/** Statuses for an invalid request body. A gateway that fails on a missing field gives 500. */
+const VALIDATION_STATUSES = [400, 422, 500]
+
 /**
  * Posts an empty request, which names no model and so cannot be billed. A Responses API that
  * accepts the key answers with a validation error.
@@ -31,7 +34,7 @@ async function probeResponsesApi(
   } catch (error) {
     const { code, httpStatus } = error as CheckError
     if (code === 'invalidKey') throw new SetupError('keyRejected')
-    if (httpStatus === 400 || httpStatus === 422) return
+    if (httpStatus !== null && VALIDATION_STATUSES.includes(httpStatus)) return
     if (isOpenAi) throw error
     if (code === 'offline' || code === 'timeout') throw new SetupError('urlUnreachable')
     const isServerError = httpStatus !== null && httpStatus >= 500
@@ -56,7 +59,8 @@ export async function verifyApiKey(
 
   // Some services have no model list, and a restricted OpenAI key is not allowed to read it.
   const allModels = await fetchModels(access, signal).catch(() => null)
-  if (!allModels) await probeResponsesApi(access, isOpenAi, signal)
+  // Another service's list can be public, and does not show that it has a Responses API.
+  if (!allModels || !isOpenAi) await probeResponsesApi(access, isOpenAi, signal)
 
   const typedModel = cleanPastedText(form.model)
   // Other services accept aliases and deployment names that they do not list.

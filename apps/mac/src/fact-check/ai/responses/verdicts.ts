@@ -8,6 +8,8 @@ import { collectRetrievedPages, selectSources, type RetrievedPages } from './sou
 
 const MAX_CORRECTION_LENGTH = 500
 const MAX_SOURCE_TITLE_LENGTH = 150
+/** The search tool appends `([host](url))` to prose, and the card renders no Markdown. */
+const INLINE_CITATION = / ?\(\[[^\]]{1,100}\]\(http.{1,1000}?\){2,}/g
 
 /** `maxLength` counts code points, so that no surrogate pair is split. */
 function truncateText(text: string, maxLength: number): string {
@@ -44,10 +46,11 @@ function createVerdict(answer: SentenceAnswer, retrievedPages: RetrievedPages): 
   const sources = selectSources(answer.sources, retrievedPages)
   if (sources.length === 0) return { level: 'uncertain', correction: null, sources }
 
-  const correction = answer.verdict === 'true' ? null : answer.correction?.trim()
+  const correction = answer.correction?.replace(INLINE_CITATION, '').trim()
+  const isCorrectionShown = correction && answer.verdict !== 'true'
   return {
     level: answer.verdict,
-    correction: correction ? truncateText(correction, MAX_CORRECTION_LENGTH) : null,
+    correction: isCorrectionShown ? truncateText(correction, MAX_CORRECTION_LENGTH) : null,
     sources: sources.map(({ title, url }) => ({
       title: truncateText(title, MAX_SOURCE_TITLE_LENGTH),
       url,

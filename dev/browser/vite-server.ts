@@ -20,7 +20,8 @@ const workletsPlugin: Rolldown.Plugin = {
         configFile: false,
         babelrc: false,
         retainLines: true,
-        plugins: ['@babel/plugin-syntax-jsx', 'react-native-worklets/plugin'],
+        parserOpts: { plugins: ['jsx', 'typescript'] },
+        plugins: ['react-native-worklets/plugin'],
       })
       return result?.code
     },

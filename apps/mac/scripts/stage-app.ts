@@ -19,7 +19,7 @@ function findPackageDirectory(name: string): string {
 }
 
 /**
- * Copies what Tellpad.app needs from the built `workspaceDirectory` (apps/mac) to `stagingDirectory`.
+ * Copies the app's files from the built `workspaceDirectory` (apps/mac) to `stagingDirectory`.
  * The workspace cannot be packaged as it is, because npm installs its dependencies in the root.
  */
 export function stageApp(workspaceDirectory: string, stagingDirectory: string): StagedApp {

@@ -102,14 +102,12 @@ function registerService(
   )
   const reference = errorCode === NO_ERROR ? output[0] : null
 
-  function readReply(reference: Pointer): void {
-    const readErrorCode = functions.processResult(reference)
-    if (readErrorCode !== NO_ERROR) errorCode = readErrorCode
-  }
-
   return {
     getStatus() {
-      if (reference && hasPendingReply(functions, reference)) readReply(reference)
+      if (reference && hasPendingReply(functions, reference)) {
+        const readErrorCode = functions.processResult(reference)
+        if (readErrorCode !== NO_ERROR) errorCode = readErrorCode
+      }
       return convertToStatus(errorCode)
     },
     unregister() {
@@ -119,7 +117,7 @@ function registerService(
   }
 }
 
-/** Advertises through the system's mDNSResponder, which follows sleep and network changes itself. */
+/** Advertises through mDNSResponder, which follows sleep and network changes itself. */
 export function createBonjour(libraryPaths: LibraryPaths): Bonjour {
   const functions = loadDnsServiceFunctions(libraryPaths.libSystem)
   return { registerService: (service) => registerService(functions, service) }

@@ -2,7 +2,7 @@ import koffi from 'koffi'
 import { CoreFoundation, type Pointer } from './core-foundation'
 import type { LibraryPaths } from './library-paths'
 
-/** Returns a function that reads the name in System Settings > General > About, or '' if it is unset. */
+/** Returns a function that reads the Mac's name in System Settings, or '' if it has none. */
 export function createComputerNameReader(libraryPaths: LibraryPaths): () => string {
   const coreFoundation = new CoreFoundation(libraryPaths.coreFoundation)
   const copyComputerName: (store: null, encoding: null) => Pointer | null = koffi

@@ -27,7 +27,7 @@ export class CoreFoundation {
     }
   }
 
-  /** Releases `object` after `callback`. Every result of a Create or Copy function goes through it. */
+  /** Releases `object` after `callback`. Use it for each result of a Create or Copy function. */
   withObject<Result>(object: Pointer, callback: (object: Pointer) => Result): Result {
     try {
       return callback(object)

@@ -29,7 +29,7 @@ function loadHotkeyFunctions(libraryPath: string): HotkeyFunctions | null {
   const library = koffi.load(libraryPath)
   try {
     return {
-      // Open-source callers declare `flags` as 32 or 64 bits. An initialized uint64 suits both.
+      // The width of `flags` is undocumented. An initialized uint64 suits 32 and 64 bits.
       getShortcut: library.func(
         'int32 CGSGetSymbolicHotKeyValue(int32, _Out_ uint16 *, _Inout_ uint16 *, _Inout_ uint64 *)',
       ),
@@ -41,7 +41,7 @@ function loadHotkeyFunctions(libraryPath: string): HotkeyFunctions | null {
   }
 }
 
-/** Runs system commands by their keyboard shortcuts, because macOS 27 ignores posted Dock swipes. */
+/** Runs system commands by keyboard shortcut, because macOS 27 ignores posted Dock swipes. */
 export class HotkeyDriver {
   private readonly functions: HotkeyFunctions | null
 

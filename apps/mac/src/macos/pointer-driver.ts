@@ -54,7 +54,7 @@ export class PointerDriver {
     }
   }
 
-  /** If another phone holds `button`, its press ends first, so apps never see two downs in a row. */
+  /** Another phone's press of `button` ends first, so apps never see two downs in a row. */
   pressButton(button: MouseButton, clickCount: number): void {
     this.releaseButton(button)
     const pressFields: FieldValues = [

@@ -17,7 +17,7 @@ function convertToFixedPointLines(pixels: number): number {
   return Math.round((pixels / PIXELS_PER_LINE) * FIXED_POINT_ONE)
 }
 
-/** Posts scrolls as a trackpad does: `began` and `changed` have a nonzero delta, and the end has none. */
+/** Posts scrolls as a trackpad does: only `began` and `changed` have a delta, and it is nonzero. */
 export class ScrollDriver {
   private readonly pixelAccumulator = new DeltaAccumulator()
   private readonly lineAccumulator = new DeltaAccumulator()

@@ -61,6 +61,15 @@ describe('visibility', () => {
     expect((await mac.getPairingState()).pairingCode).toBeNull()
   })
 
+  test('a new pairing error opens the window without taking the focus', async () => {
+    instances.window.hide()
+    jest.spyOn(mac.app.phoneServer, 'listen').mockRejectedValue(new Error('listen EMFILE'))
+
+    await mac.sendCommand('resetPairing')
+
+    expect(instances.window.visibility).toBe('inactive')
+  })
+
   test('closing the window hides it', () => {
     expect(emitCancelable(instances.window, 'close')).toBe(true)
     expect(instances.window.visibility).toBe('hidden')

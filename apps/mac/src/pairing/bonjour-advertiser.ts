@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util'
 
-/** macOS sends no notification when the user allows Local Network access, so failures are retried. */
+/** Failures are retried, because the user can allow Local Network access at any time. */
 const RETRY_INTERVAL_MS = 5_000
 
 export type BonjourStatus = 'advertising' | 'denied' | 'failed'
@@ -43,7 +43,7 @@ export class BonjourAdvertiser {
     return this.status
   }
 
-  /** Call it periodically: it updates the status, and registers `service` if it changed or failed. */
+  /** Call it periodically. It reads the status, and registers `service` if changed or failed. */
   advertiseService(service: BonjourService): void {
     const previous = this.advertisement
     if (previous) {

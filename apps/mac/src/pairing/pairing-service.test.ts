@@ -1,6 +1,6 @@
 import { once } from 'node:events'
 import { readFileSync, writeFileSync } from 'node:fs'
-import { createServer, Server } from 'node:net'
+import { createServer } from 'node:net'
 import { join } from 'node:path'
 import { parsePairingCode } from '@tellpad/shared/protocol'
 import { connectRawPhone } from '../../../../dev/fakes/raw-phone'
@@ -233,9 +233,7 @@ describe('other failures', () => {
 
   test('a server that cannot listen on any port is reported', async () => {
     await mac.launchApp()
-    jest.spyOn(Server.prototype, 'listen').mockImplementation(() => {
-      throw new Error('listen EMFILE')
-    })
+    jest.spyOn(mac.app.phoneServer, 'listen').mockRejectedValue(new Error('listen EMFILE'))
 
     await mac.sendCommand('resetPairing')
 

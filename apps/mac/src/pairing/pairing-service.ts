@@ -17,7 +17,7 @@ const ANY_FREE_PORT = 0
 /** A pairing whose server is listening on `port`. */
 type ActivePairing = Pairing & { port: number }
 
-/** Makes the Mac reachable: loads its identity, opens the port, advertises it and builds the QR code. */
+/** Loads the Mac's identity, opens and advertises its port, and builds the QR code's text. */
 export class PairingService {
   private readonly store: PairingStore
   private readonly advertiser: BonjourAdvertiser
@@ -43,7 +43,7 @@ export class PairingService {
     })
   }
 
-  /** Replaces the secret and closes every session. If the save fails, it rejects and changes nothing. */
+  /** Replaces the secret and closes every session. A failed save rejects and changes nothing. */
   resetPairing(): Promise<void> {
     return this.operations.add(async () => {
       const pairing = this.store.createPairing()
@@ -146,7 +146,7 @@ export class PairingService {
     this.advertiser.stopAdvertising()
   }
 
-  /** The id and secret are already saved, so a failure here must not stop phones from connecting. */
+  /** The id and secret are already saved, so phones can connect even if this save fails. */
   private updatePairing(pairing: ActivePairing): void {
     this.pairing = pairing
     try {

@@ -12,7 +12,7 @@ const DOCK_DOMAINS = ['com.apple.dock']
 
 const MAX_TRACKING_SPEED = 3
 
-/** For each setting, its preference key and a conversion that returns undefined for an unknown value. */
+/** Each setting's preference key and conversion. An unknown value converts to undefined. */
 type PreferenceTable = {
   [Name in keyof TrackpadSettings]?: [
     key: string,

@@ -4,7 +4,7 @@ import { connectRawPhone } from '../../../../../dev/fakes/raw-phone'
 import { createTemporaryDirectory } from '../../../../../dev/test-support/temporary-directory'
 import { startMacApp } from '../mac-app'
 
-/** Gives each test a new fake Mac, on which `launchApp` starts the real app with Jest's fake clock. */
+/** Gives each test a fake Mac and Jest's fake clock. `launchApp` starts the real app on them. */
 export function setUpApp() {
   const mac = {
     /** Quits the app first if it is running. */

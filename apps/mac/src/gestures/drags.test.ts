@@ -55,6 +55,16 @@ describe('long-press drag', () => {
     expect(script.log.actions).toEqual([])
   })
 
+  test('a hold that reaches 500 ms only with its lift does not vibrate', () => {
+    const script = new TouchScript()
+    script.landFinger(0)
+    script.advanceTime(450)
+    script.advanceTime(50)
+    script.liftFingers([0])
+
+    expect(script.log.haptics).toEqual([])
+  })
+
   test('slow aiming at 12 pt/s does not arm a drag', () => {
     const script = new TouchScript()
     script.slideFingers([0], { dx: 24 }, 2000)
@@ -105,6 +115,17 @@ describe('tap drag', () => {
     [400, { tapDrag: true }],
   ])('a slide %d ms after a tap does not drag with %j', (gapMs, settings) => {
     expect(tapAndSlide(settings, gapMs).log.getEvents()).toEqual([])
+  })
+
+  test('fingers that land while moving after a tap scroll instead', () => {
+    const script = new TouchScript({ tapDrag: true })
+    script.tapFingers([0])
+    script.landFinger(0)
+    script.moveFingers([0], { dy: 30 }, 32)
+    script.landFinger(1)
+    script.moveFingers([0, 1], { dy: 100 })
+
+    expect(script.log.getEvents()).toEqual([...LEFT_CLICK, 'scroll began'])
   })
 
   test('a second tap is still a double click', () => {

@@ -56,6 +56,16 @@ describe('two-finger scroll', () => {
     expect(script.log.getEvents()).toEqual(['scroll began'])
   })
 
+  test.each([4, 9, 30])('a first finger that moves %d pt while landing shifts no cursor', (dy) => {
+    const script = new TouchScript()
+    script.landFinger(0)
+    script.moveFingers([0], { dy }, 32)
+    script.landFinger(1)
+    script.moveFingers([0, 1], { dy: 100 })
+
+    expect(script.log.getCursorOffset()).toEqual({ x: 0, y: 0 })
+  })
+
   test('a finger that starts 32 ms after the other still scrolls', () => {
     const script = new TouchScript()
     script.landFingers([0, 1])

@@ -29,7 +29,9 @@ export function accelerateVector(vector: Vector, velocity: Vector, speedSetting:
   const input = getLength(velocity) * INPUT_PER_MM_PER_S
   const lower = CURVES.findLast(([setting]) => setting <= speedSetting) ?? CURVES[0]
   const upper = CURVES.find(([setting]) => setting > speedSetting) ?? lower
-  const weight = upper === lower ? 0 : (speedSetting - lower[0]) / (upper[0] - lower[0])
+  const [lowerSetting] = lower
+  const [upperSetting] = upper
+  const weight = upper === lower ? 0 : (speedSetting - lowerSetting) / (upperSetting - lowerSetting)
   const gain = (1 - weight) * getGain(lower, input) + weight * getGain(upper, input)
   return scaleVector(vector, gain * INPUT_PER_MM_PER_S * OUTPUT_POINTS_PER_S)
 }

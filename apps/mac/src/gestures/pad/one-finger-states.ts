@@ -61,7 +61,7 @@ export function handleTapOrDrag(
 ): PadState {
   if (event.type === 'up') return completeTap(context)
   if (event.type === 'down' || !state.finger.canClick) return restartRecognition(context.fingers)
-  if (context.tapDetector.isTapPossible()) return state
+  if (context.tapDetector.isTapPossible() || state.finger.isLanding()) return state
   return armDrag({ finger: state.finger, isTapDrag: true }, context)
 }
 
@@ -72,12 +72,12 @@ export function handleHolding(
   context: PadContext,
 ): PadState {
   const { fingers, timeMs, output } = context
-  if (event.type !== 'update') return restartRecognition(fingers)
-  output.pointer.followFingers(fingers)
-
   const { finger } = state
   const hasMoved = getLength(finger.getTravel()) > LONG_PRESS_DRIFT_MM
-  if (hasMoved || !finger.canClick) return { name: 'pointing', finger }
+  if (event.type !== 'update' || hasMoved || !finger.canClick) {
+    return handlePointing({ name: 'pointing', finger }, event, context)
+  }
+  output.pointer.followFingers(fingers)
   if (timeMs < state.checkTimeMs) return state
   if (getDistance(finger.position, state.checkpoint) > HOLD_CHECK_DRIFT_MM) {
     return { ...state, checkpoint: finger.position, checkTimeMs: timeMs + HOLD_CHECK_INTERVAL_MS }

@@ -48,7 +48,7 @@ export class ButtonZones {
   }
 
   private pressButton(finger: Finger): void {
-    // With the corner setting off, the right zone is still a right click, as the phone labels it.
+    // With the corner setting off, the right zone is still a right click.
     const { secondaryClickCorner } = this.output.options.getSettings()
     const secondaryZone = secondaryClickCorner === 'left' ? 'left' : 'right'
     const button = finger.zone === secondaryZone ? 'right' : 'left'

@@ -13,7 +13,7 @@ const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json']
 const workletsPlugin: Rolldown.Plugin = {
   name: 'worklets',
   transform: {
-    filter: { id: /\.[jt]sx?$/, code: /react-native-reanimated|'worklet'/ },
+    filter: { id: /\.[jt]sx?$/, code: /from 'react-native-reanimated'/ },
     async handler(code, filename) {
       const result = await transformAsync(code, {
         filename,

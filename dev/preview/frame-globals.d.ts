@@ -1,0 +1,15 @@
+// The page and its same-origin frames reach each other through these.
+import type { WindowApi } from '../../apps/mac/src/app/window-api'
+import type { InPageExtension } from '../extension/in-page-extension'
+import type { SimulatedPhone } from './phone/simulated-phone'
+
+declare global {
+  interface Window {
+    /** Set by the page. */
+    previewWindowApi: WindowApi
+    /** Set by the phone frame. */
+    simulatedPhone: SimulatedPhone
+    /** Set by the article frame, once it has loaded. */
+    inPageExtension?: InPageExtension
+  }
+}

@@ -1,0 +1,24 @@
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { fileURLToPath } from 'node:url'
+import { startViteServer } from '../../browser/vite-server'
+import { startSampleMac } from '../../mac/sample-mac'
+import { serveSockets } from './sockets'
+
+const PREFERRED_PORT = 5173
+
+const dataDirectory = mkdtempSync(join(tmpdir(), 'tellpad-preview-'))
+process.on('exit', () => rmSync(dataDirectory, { recursive: true }))
+process.on('SIGINT', () => process.exit())
+
+const mac = await startSampleMac(dataDirectory)
+// A short delay makes the checking state visible.
+mac.aiServer.setOptions({ delayMs: 800 })
+
+const viteServer = await startViteServer(
+  fileURLToPath(new URL('..', import.meta.url)),
+  PREFERRED_PORT,
+)
+serveSockets(viteServer, mac)
+console.log(`Tellpad preview: ${viteServer.resolvedUrls?.local[0]}`)

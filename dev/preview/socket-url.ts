@@ -1,0 +1,5 @@
+import type { SocketPath } from './rpc'
+
+export function getSocketUrl(path: SocketPath): string {
+  return `ws://${location.host}${path}`
+}

@@ -1,0 +1,3 @@
+import { renderWindow } from '../../../apps/mac/src/renderer/render-window'
+
+renderWindow(document.body, window.parent.previewWindowApi)

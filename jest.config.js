@@ -1,6 +1,6 @@
 /** Packages that ship only ES modules, which Jest must compile to CommonJS. */
 const ESM_PACKAGES =
-  '@noble|nanoevents|openid-client|oauth4webapi|jose|p-queue|p-timeout|sentencex-wasm'
+  'birpc|nanoevents|openid-client|oauth4webapi|jose|p-queue|p-timeout|sentencex-wasm'
 /** React Native packages ship untranspiled source. */
 const REACT_NATIVE_PACKAGES =
   '[^/]*react-native[^/]*|@react-navigation|@sayem314|standard-navigation'

@@ -10,14 +10,15 @@ import {
   type PhoneChannel,
   type PhoneMessage,
 } from '@tellpad/shared/protocol'
+import { waitUntil } from '../wait-until'
 
-/** An authenticated connection that sends only what it is given: no pings, throttle or retries. */
+/** An authenticated connection that sends only when asked: it has no timers, throttle or retries. */
 export interface RawPhone {
   socket: Socket
   receivedMessages: MacMessage[]
   encryptMessage(message: PhoneMessage): Uint8Array
-  /** Sends `messages` in one socket write. */
-  send(...messages: PhoneMessage[]): void
+  /** Sends `messages` and a ping in one socket write, and resolves on the pong. */
+  deliverMessages(...messages: PhoneMessage[]): Promise<void>
 }
 
 function createRawPhone(
@@ -34,7 +35,11 @@ function createRawPhone(
     socket,
     receivedMessages,
     encryptMessage,
-    send: (...messages) => socket.write(Buffer.concat(messages.map(encryptMessage))),
+    async deliverMessages(...messages) {
+      const startIndex = receivedMessages.length
+      socket.write(Buffer.concat([...messages.map(encryptMessage), encryptMessage({ t: 'ping' })]))
+      await waitUntil(() => receivedMessages.slice(startIndex).some(({ t }) => t === 'pong'))
+    },
   }
 }
 

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { createInterface } from 'node:readline'
-import { createTap, deliverMessages } from '../../apps/mac/src/link/test-support/mac-fixture'
+import { createTap } from '../../apps/mac/src/link/test-support/mac-fixture'
 import { connectRawPhone } from '../fakes/raw-phone'
 import { waitUntil } from '../wait-until'
 
@@ -32,7 +32,7 @@ test('the first line is the pairing payload', () => {
 })
 
 test('a tap is printed as input events', async () => {
-  await deliverMessages(await connectRawPhone(payload), ...createTap(0))
+  await (await connectRawPhone(payload)).deliverMessages(...createTap(0))
   expect(await readEvent()).toEqual({
     event: 'input',
     action: { type: 'button', button: 'left', isDown: true, clickCount: 1 },
@@ -50,7 +50,7 @@ test('setSettings reaches the recognizer', async () => {
   writeCommand({ command: 'setSettings', settings: { tapToClick: false } })
   writeCommand({ command: 'startServer' })
   const phone = await connectRawPhone((await readEvent()).payload)
-  await deliverMessages(phone, ...createTap(0))
+  await phone.deliverMessages(...createTap(0))
   expect(phone.receivedMessages.map(({ t }) => t)).toEqual(['status', 'pong'])
 })
 

@@ -1,19 +1,9 @@
-import * as nodeCrypto from 'node:crypto'
-import { createCryptoProvider, decodeBase64 } from '@tellpad/shared/protocol'
-import { createMacLink } from '../../../apps/mobile/src/services/link/mac-link'
-import { TouchSender } from '../../../apps/mobile/src/services/touch/touch-sender'
-import { computeZoneLayout } from '../../../apps/mobile/src/services/touch/zone-layout'
-import { createFakeLinkPlatform } from '../../fakes/link-platform'
+import { NodePhone } from '../../fakes/node-phone'
 import { openNodeSocket } from '../../fakes/node-socket'
-import { FakeTouchScreen } from '../../fakes/touch-screen'
 import { startMacStandIn } from '../../mac/mac-stand-in'
 import { waitUntil } from '../../wait-until'
 import { FaultProxy } from '../fault-proxy'
 
-const LAYOUT = computeZoneLayout(
-  { width: 390, height: 844 },
-  { top: 47, right: 0, bottom: 34, left: 0 },
-)
 /** Far below the delay at which the Mac considers a touch stale. */
 const TIME_STEP_MS = 50
 
@@ -22,14 +12,14 @@ const TIME_STEP_MS = 50
  * stand-in. Both ends run on Jest's fake clock, so the machine's speed changes no result.
  */
 export class ProxiedLink {
-  platform = createFakeLinkPlatform({
-    crypto: createCryptoProvider(nodeCrypto),
-    openSocket: (address, listener) => this.openCountedSocket(address, listener),
-  })
-  link = createMacLink(this.platform)
   onMenuGesture = jest.fn()
-  touchSender = new TouchSender(this.link, this.onMenuGesture)
-  screen = new FakeTouchScreen(this.touchSender)
+  phone = new NodePhone({
+    openSocket: (address, listener) => this.openCountedSocket(address, listener),
+    onMenuGesture: this.onMenuGesture,
+  })
+  platform = this.phone.platform
+  link = this.phone.link
+  screen = this.phone.screen
   linkStates = []
   actions = []
   destroyedSocketCount = 0
@@ -39,24 +29,14 @@ export class ProxiedLink {
     this.mac = await startMacStandIn()
     this.mac.onAction((action) => this.actions.push(action))
     this.link.onState((linkState) => this.linkStates.push(linkState))
-    this.touchSender.setLayout(LAYOUT)
 
-    const { id, secret, svc, host, port } = this.mac.getPayload()
-    this.proxy = new FaultProxy(port)
-    const proxyPort = await this.proxy.listen()
-    this.link.connect({
-      id,
-      secret: decodeBase64(secret),
-      serviceName: svc,
-      hostHint: host,
-      port: proxyPort,
-    })
-    await this.waitForState('connected')
+    const payload = this.mac.getPayload()
+    this.proxy = new FaultProxy(payload.port)
+    await this.phone.connect({ ...payload, port: await this.proxy.listen() })
   }
 
   async stop() {
-    this.touchSender.dispose()
-    this.link.close()
+    this.phone.close()
     await this.proxy.close()
     await this.mac.stopServer()
     jest.useRealTimers()
@@ -73,8 +53,7 @@ export class ProxiedLink {
 
   /** Announces the Mac at its own port, which is a new address to the phone. */
   announceMac() {
-    const { id, svc, host, port } = this.mac.getPayload()
-    this.platform.discovery.announceService({ name: svc, macId: id, hosts: [host], port })
+    this.phone.announceMac(this.mac.getPayload())
   }
 
   waitForState(state) {

@@ -1,6 +1,6 @@
 import { connectRawPhone } from '../../../../dev/fakes/raw-phone'
 import { waitUntil } from '../../../../dev/wait-until'
-import { createButtonHold, createTap, deliverMessages } from '../link/test-support/mac-fixture'
+import { createButtonHold, createTap } from '../link/test-support/mac-fixture'
 import { setUpApp } from './test-support/app-fixture'
 
 const mac = setUpApp()
@@ -15,7 +15,7 @@ beforeEach(() => mac.launchApp())
 
 describe('Accessibility', () => {
   async function getReceivedGrants(phone) {
-    await deliverMessages(phone)
+    await phone.deliverMessages()
     return phone.receivedMessages
       .filter(({ t }) => t === 'status')
       .map(({ accessibility }) => accessibility)
@@ -61,7 +61,7 @@ describe('window notifications', () => {
     const phone = await mac.pairPhone()
     const states = recordStates()
 
-    await deliverMessages(phone, ...createTap(0))
+    await phone.deliverMessages(...createTap(0))
 
     expect(states).toEqual([])
   })
@@ -83,7 +83,7 @@ describe('a held button', () => {
   beforeEach(async () => {
     phone = await mac.pairPhone()
     onAction = mac.recordEvents('action')
-    await deliverMessages(phone, ...createButtonHold(0))
+    await phone.deliverMessages(...createButtonHold(0))
   })
 
   test('it is released when the Mac sleeps', () => {

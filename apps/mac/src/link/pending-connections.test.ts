@@ -1,7 +1,7 @@
 import { createNanoEvents } from 'nanoevents'
 import { waitUntil } from '../../../../dev/wait-until'
 import { PendingConnections } from './pending-connections'
-import { createTouch, deliverMessages, setUpMac } from './test-support/mac-fixture'
+import { createTouch, setUpMac } from './test-support/mac-fixture'
 
 describe('eviction order', () => {
   function addConnections(remoteAddresses) {
@@ -43,8 +43,7 @@ describe('while 500 idle or malformed connections arrive', () => {
   test('a paired phone still connects and moves the cursor', async () => {
     await connectBadPeers(250)
     const [phone] = await Promise.all([mac.connectPhone(), connectBadPeers(250)])
-    await deliverMessages(
-      phone,
+    await phone.deliverMessages(
       createTouch(0, 'pad', 'began'),
       createTouch(100, 'pad', 'moved', 0.7),
     )

@@ -2,7 +2,7 @@ import { once } from 'node:events'
 import { encodeFrame } from '@tellpad/shared/protocol'
 import fc from 'fast-check'
 import { waitUntil } from '../../../../dev/wait-until'
-import { createTap, deliverMessages, setUpMac } from './test-support/mac-fixture'
+import { createTap, setUpMac } from './test-support/mac-fixture'
 
 const mac = setUpMac()
 
@@ -62,7 +62,7 @@ describe('after authentication', () => {
       seed: 1,
     })
     phone.socket.write(Buffer.concat(bodies.map(encodeFrame)))
-    await deliverMessages(phone, ...createTap(0))
+    await phone.deliverMessages(...createTap(0))
     expect(mac.getButtonStates()).toEqual(['down', 'up'])
   })
 
@@ -70,14 +70,14 @@ describe('after authentication', () => {
     const phone = await mac.connectPhone()
     const tapFrames = Buffer.concat(createTap(0).map(phone.encryptMessage))
     phone.socket.write(Buffer.concat([tapFrames, tapFrames]))
-    await deliverMessages(phone)
+    await phone.deliverMessages()
     expect(mac.getButtonStates()).toEqual(['down', 'up'])
   })
 
   test('the session closes 6 s after its last frame', async () => {
     const phone = await mac.connectPhone()
     jest.advanceTimersByTime(5_000)
-    await deliverMessages(phone)
+    await phone.deliverMessages()
     jest.advanceTimersByTime(5_999)
     expect(mac.getPhones()).toHaveLength(1)
     jest.advanceTimersByTime(1)
@@ -88,7 +88,7 @@ describe('after authentication', () => {
     const [forgingPhone, otherPhone] = [await mac.connectPhone(), await mac.connectPhone()]
     jest.advanceTimersByTime(5_000)
     forgingPhone.socket.write(FORGED_FRAME)
-    await deliverMessages(otherPhone)
+    await otherPhone.deliverMessages()
     jest.advanceTimersByTime(1_000)
     expect(mac.getPhones().map(({ sessionId }) => sessionId)).toEqual([2])
   })

@@ -1,11 +1,6 @@
 import { waitUntil } from '../../../../dev/wait-until'
 import { startMacStandIn } from '../../../../dev/mac/mac-stand-in'
-import {
-  createButtonHold,
-  createTouch,
-  deliverMessages,
-  setUpMac,
-} from './test-support/mac-fixture'
+import { createButtonHold, createTouch, setUpMac } from './test-support/mac-fixture'
 
 const mac = setUpMac()
 
@@ -23,7 +18,7 @@ test('a verdict reaches every phone', async () => {
   const verdict = { t: 'verdict', level: 'false', claimId: 'claim-1' }
   mac.standIn.sendMessage(verdict)
   for (const phone of phones) {
-    await deliverMessages(phone)
+    await phone.deliverMessages()
     expect(phone.receivedMessages).toContainEqual(verdict)
   }
 })
@@ -39,21 +34,21 @@ test('a connect, a fact alerts change and a disconnect are each reported', async
     reports.push(mac.getPhones().map((phone) => phone.hasFactAlerts)),
   )
   const phone = await mac.connectPhone()
-  await deliverMessages(phone, { t: 'factAlerts', enabled: true })
+  await phone.deliverMessages({ t: 'factAlerts', enabled: true })
   phone.socket.end()
   await waitUntil(() => mac.getPhones().length === 0)
   expect(reports).toEqual([[false], [true], []])
 })
 
 test('closeConnections releases a held button before it returns', async () => {
-  await deliverMessages(await mac.connectPhone(), ...createButtonHold(0))
+  await (await mac.connectPhone()).deliverMessages(...createButtonHold(0))
   mac.standIn.phoneServer.closeConnections()
   expect(mac.getButtonStates()).toEqual(['down', 'up'])
 })
 
 test('closing the server leaves no timer', async () => {
   await mac.connectSocket()
-  await deliverMessages(await mac.connectPhone(), ...createButtonHold(0))
+  await (await mac.connectPhone()).deliverMessages(...createButtonHold(0))
   await mac.standIn.stopServer()
   expect(jest.getTimerCount()).toBe(0)
 })
@@ -61,14 +56,14 @@ test('closing the server leaves no timer', async () => {
 test('a dead session cannot release a button that a live session pressed later', async () => {
   const deadPhone = await mac.connectPhone()
   const livePhone = await mac.connectPhone()
-  await deliverMessages(deadPhone, ...createButtonHold(0))
-  await deliverMessages(livePhone, ...createButtonHold(0))
+  await deadPhone.deliverMessages(...createButtonHold(0))
+  await livePhone.deliverMessages(...createButtonHold(0))
 
   deadPhone.socket.destroy()
   await waitUntil(() => mac.getPhones().length === 1)
   expect(mac.getButtonStates()).toEqual(['down', 'down'])
 
-  await deliverMessages(livePhone, createTouch(200, 'left', 'ended'))
+  await livePhone.deliverMessages(createTouch(200, 'left', 'ended'))
   expect(mac.getButtonStates()).toEqual(['down', 'down', 'up'])
 })
 

@@ -1,25 +1,19 @@
 import { waitUntil } from '../../../../dev/wait-until'
-import {
-  createButtonHold,
-  createTap,
-  createTouch,
-  deliverMessages,
-  setUpMac,
-} from './test-support/mac-fixture'
+import { createButtonHold, createTap, createTouch, setUpMac } from './test-support/mac-fixture'
 
 const mac = setUpMac()
 
 const getHaptics = (phone) => phone.receivedMessages.filter(({ t }) => t === 'haptic')
 
 test('a tap clicks', async () => {
-  await deliverMessages(await mac.connectPhone(), ...createTap(0))
+  await (await mac.connectPhone()).deliverMessages(...createTap(0))
   expect(mac.getButtonStates()).toEqual(['down', 'up'])
 })
 
 test('a click vibrates only the phone that made it', async () => {
   const [tappingPhone, otherPhone] = [await mac.connectPhone(), await mac.connectPhone()]
-  await deliverMessages(tappingPhone, ...createTap(0))
-  await deliverMessages(otherPhone)
+  await tappingPhone.deliverMessages(...createTap(0))
+  await otherPhone.deliverMessages()
   expect(getHaptics(tappingPhone)).toEqual([{ t: 'haptic', kind: 'click' }])
   expect(getHaptics(otherPhone)).toEqual([])
 })
@@ -29,11 +23,11 @@ describe('a held button is released', () => {
 
   beforeEach(async () => {
     phone = await mac.connectPhone()
-    await deliverMessages(phone, ...createButtonHold(0))
+    await phone.deliverMessages(...createButtonHold(0))
   })
 
   test('by touchCancel', async () => {
-    await deliverMessages(phone, { t: 'touchCancel' })
+    await phone.deliverMessages({ t: 'touchCancel' })
     expect(mac.getButtonStates()).toEqual(['down', 'up'])
   })
 
@@ -52,7 +46,7 @@ describe('a held button is released', () => {
 
   test('by a lift that a stall delayed', async () => {
     jest.advanceTimersByTime(2_000)
-    await deliverMessages(phone, createTouch(200, 'left', 'ended'))
+    await phone.deliverMessages(createTouch(200, 'left', 'ended'))
     expect(mac.getButtonStates()).toEqual(['down', 'up'])
   })
 })
@@ -60,7 +54,7 @@ describe('a held button is released', () => {
 test('a second silence in one session also releases the button', async () => {
   const phone = await mac.connectPhone()
   jest.advanceTimersByTime(4_000)
-  await deliverMessages(phone, ...createButtonHold(4_000))
+  await phone.deliverMessages(...createButtonHold(4_000))
   jest.advanceTimersByTime(3_000)
   expect(mac.getButtonStates()).toEqual(['down', 'up'])
 })
@@ -70,8 +64,8 @@ test.each([
   [700, []],
 ])('a tap that arrives %i ms late gives the button states %j', async (delayMs, expectedStates) => {
   const phone = await mac.connectPhone()
-  await deliverMessages(phone, createTouch(0, 'pad', 'began'), { t: 'touchCancel' })
+  await phone.deliverMessages(createTouch(0, 'pad', 'began'), { t: 'touchCancel' })
   jest.advanceTimersByTime(1_000 + delayMs)
-  await deliverMessages(phone, ...createTap(1_000))
+  await phone.deliverMessages(...createTap(1_000))
   expect(mac.getButtonStates()).toEqual(expectedStates)
 })

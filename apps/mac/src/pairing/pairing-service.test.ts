@@ -5,7 +5,6 @@ import { join } from 'node:path'
 import { parsePairingCode } from '@tellpad/shared/protocol'
 import { connectRawPhone } from '../../../../dev/fakes/raw-phone'
 import { setUpApp } from '../app/test-support/app-fixture'
-import { deliverMessages } from '../link/test-support/mac-fixture'
 
 const mac = setUpApp()
 
@@ -39,7 +38,7 @@ describe('the pairing code', () => {
     const phone = await mac.pairPhone()
     await mac.scanCode()
 
-    await deliverMessages(phone, { t: 'factAlerts', enabled: true })
+    await phone.deliverMessages({ t: 'factAlerts', enabled: true })
 
     expect(await getPairingCode()).not.toBeNull()
   })

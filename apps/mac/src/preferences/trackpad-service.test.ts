@@ -1,7 +1,7 @@
 import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { setUpApp } from '../app/test-support/app-fixture'
-import { createTap, deliverMessages } from '../link/test-support/mac-fixture'
+import { createTap } from '../link/test-support/mac-fixture'
 
 const mac = setUpApp()
 
@@ -15,7 +15,7 @@ function setMacTapToClick(Clicking) {
 /** Taps the pad, and returns the types of the resulting actions. */
 async function performTap(phone) {
   const onAction = mac.recordEvents('action')
-  await deliverMessages(phone, ...createTap(performance.now()))
+  await phone.deliverMessages(...createTap(performance.now()))
   return onAction.mock.calls.map(([action]) => action.type)
 }
 

@@ -2,7 +2,6 @@ import { once } from 'node:events'
 import { connect } from 'node:net'
 import { connectRawPhone } from '../../../../../dev/fakes/raw-phone'
 import { startMacStandIn } from '../../../../../dev/mac/mac-stand-in'
-import { waitUntil } from '../../../../../dev/wait-until'
 
 export const createTouch = (ts, zone, phase, x = 0.5) => ({
   t: 'touch',
@@ -21,14 +20,6 @@ export const createButtonHold = (ts) => [
   createTouch(ts, 'left', 'began'),
   createTouch(ts + 100, 'left', 'moved'),
 ]
-
-/** Sends `messages`, and resolves once the Mac has handled them. */
-export async function deliverMessages(phone, ...messages) {
-  const countPongs = () => phone.receivedMessages.filter(({ t }) => t === 'pong').length
-  const expectedPongCount = countPongs() + 1
-  phone.send(...messages, { t: 'ping' })
-  await waitUntil(() => countPongs() === expectedPongCount)
-}
 
 /** Starts a phone server on loopback for each test. Its timeouts run on Jest's fake clock. */
 export function setUpMac() {

@@ -18,8 +18,9 @@ export function createDataFile<Content extends { formatVersion: number }>(
   return {
     read: () => readJsonFile(filePath, schema),
     write(content) {
-      if (this.read().status === 'unreadable')
+      if (this.read().status === 'unreadable') {
         renameSync(filePath, `${filePath}.${Date.now()}.unreadable`)
+      }
       writeJsonFile(filePath, content)
     },
   }

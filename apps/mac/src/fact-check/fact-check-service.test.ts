@@ -79,6 +79,17 @@ test.each([
   expect(harness.state.lastError).toBeNull()
 })
 
+test('a rest in progress is answered by a newly selected model', async () => {
+  const { harness, extension } = await startWithApiKey({ isHolding: true })
+  const answer = extension.checkParagraph(A)
+  await harness.waitForCheck(A)
+  harness.ai.setOptions({ isHolding: false })
+
+  await harness.sendCommand('selectModel', { model: 'gpt-5.6-sol' })
+
+  expect(await answer).toMatchObject({ t: 'result' })
+})
+
 test('no page text is stored', async () => {
   const { harness, extension } = await startWithApiKey()
 

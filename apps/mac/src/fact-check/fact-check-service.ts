@@ -125,8 +125,9 @@ class MacFactCheckService implements FactCheckService {
     const status = this.getStatus()
     if (!isDeepStrictEqual(status, this.publishedStatus)) {
       this.publishedStatus = status
-      // The jobs were queued under the previous pause reason and Check ahead setting.
-      this.checker.dropQueuedJobs()
+      // The queued jobs were chosen under the previous pause reason and Check ahead setting.
+      if (status.pauseReason) this.checker.endRest()
+      else this.checker.requeueRest()
       this.extensionServer.broadcastMessage(status)
     }
     this.events.emit('change')
@@ -137,6 +138,7 @@ class MacFactCheckService implements FactCheckService {
     this.checker.reset()
     this.gate.clearErrors()
     this.publishStatus()
+    this.checker.requeueRest()
   }
 
   private handleRest(client: CheckerClient, message: RestMessage): void {

@@ -10,10 +10,9 @@ export type RestMessage = Extract<ExtensionMessage, { t: 'rest' }>
 
 /** The sentence on which the cursor rests. The Mac has one cursor, however many browsers connect. */
 interface Rest {
-  client: CheckerClient
-  cacheKey: string
+  job: CheckJob
   sentenceIndex: number
-  isVerdictSent: boolean
+  isAnswered: boolean
 }
 
 function createJob(
@@ -44,19 +43,23 @@ export class Checker {
     const { title, paragraph, sentenceIndex, nextParagraphs } = message
     const hoveredJob = createJob(client, title, paragraph, true)
     const lookAheadJobs = nextParagraphs.map((next) => createJob(client, title, next, false))
-    this.rest = { client, cacheKey: hoveredJob.cacheKey, sentenceIndex, isVerdictSent: false }
+    this.rest = { job: hoveredJob, sentenceIndex, isAnswered: false }
     this.scheduler.replaceQueue([hoveredJob, ...lookAheadJobs])
   }
 
-  /** Requests in flight continue, since they are paid for and the cursor may return. */
   handleLeave(client: CheckerClient): void {
-    if (this.rest?.client !== client) return
-    this.rest = null
-    this.dropQueuedJobs()
+    if (this.rest?.job.client === client) this.endRest()
   }
 
-  dropQueuedJobs(): void {
+  /** Requests in flight continue, since they are paid for and the cursor may return. */
+  endRest(): void {
+    this.rest = null
     this.scheduler.replaceQueue([])
+  }
+
+  /** Queues only the hovered paragraph, and only if its rest has no answer yet. */
+  requeueRest(): void {
+    this.scheduler.replaceQueue(this.rest && !this.rest.isAnswered ? [this.rest.job] : [])
   }
 
   /** Aborts every request and clears the cache. */
@@ -66,22 +69,22 @@ export class Checker {
 
   private sendOutcome(job: CheckJob, outcome: CheckOutcome): void {
     const { client, paragraphId } = job
+    if (this.rest?.job.cacheKey === job.cacheKey && !this.rest.isAnswered) {
+      this.rest.isAnswered = true
+      if (outcome.status === 'checked') this.broadcastVerdict(this.rest, outcome.verdicts)
+    }
     if (outcome.status === 'checked') {
-      this.broadcastVerdict(job.cacheKey, outcome.verdicts)
       client.sendMessage({ t: 'result', paragraphId, verdicts: outcome.verdicts })
     } else if (outcome.status === 'failed' && job.isHovered) {
       client.sendMessage({ t: 'checkError', paragraphId, code: outcome.code })
     }
   }
 
-  private broadcastVerdict(cacheKey: string, verdicts: SentenceVerdicts): void {
-    const { rest } = this
-    if (rest?.cacheKey !== cacheKey || rest.isVerdictSent) return
-    const verdict = verdicts[rest.sentenceIndex]
+  private broadcastVerdict({ job, sentenceIndex }: Rest, verdicts: SentenceVerdicts): void {
+    const verdict = verdicts[sentenceIndex]
     if (!verdict) return
-    rest.isVerdictSent = true
     const claimId = createHmac('sha256', this.claimIdKey)
-      .update(`${cacheKey}:${rest.sentenceIndex}`)
+      .update(`${job.cacheKey}:${sentenceIndex}`)
       .digest('base64url')
     this.phoneServer.broadcastMessage({ t: 'verdict', level: verdict.level, claimId })
   }

@@ -110,6 +110,18 @@ describe('Check ahead', () => {
     expect(harness.state.requestCountToday).toBe(1)
   })
 
+  test('drops its queued paragraphs when it is turned off', async () => {
+    const { harness, extension } = await startAtCapacity()
+    extension.sendRest(D, { nextParagraphs: [E] })
+    await extension.flushMessages()
+
+    await harness.sendCommand('setCheckAhead', { isEnabled: false })
+    for (const paragraph of [A, D]) await harness.releaseCheck(paragraph)
+
+    expect(getParagraphIds(await extension.waitForMessages('result', 2))).toEqual(['A', 'D'])
+    expect(harness.state.requestCountToday).toBe(4)
+  })
+
   test('reports no error for a next paragraph', async () => {
     const { harness, extension } = await startWithLookAhead({ failure: 'refusal' })
 

@@ -72,7 +72,7 @@ test('a peer that never reads is disconnected', async () => {
   const paragraph = { id: 'large', sentences: Array(MAX_PARAGRAPH_LENGTH).fill('x') }
   await extension.checkParagraph(paragraph)
 
-  // Each result is about 700 KB, so 90 of them exceed the kernel's socket buffers.
+  // Each result is over 500 KB, so 90 of them exceed the kernel's socket buffers.
   extension.socket.pause()
   for (let count = 0; count < 90; count++) extension.sendRest(paragraph)
   await waitUntil(() => harness.state.extension.connectedCount === 0)

@@ -13,7 +13,7 @@ import { loadRegistration } from './registration'
 
 const SIGNED_IN: Explanation = {
   title: 'You’re signed in',
-  nextStep: 'You can close this tab. Tellpad is in your menu bar.',
+  nextStep: 'You can close this tab and return to Tellpad.',
 }
 const INTERRUPTED: Explanation = {
   title: 'The sign-in was stopped',

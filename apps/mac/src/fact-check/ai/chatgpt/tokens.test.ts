@@ -140,6 +140,14 @@ test('a new sign-in resumes checks after the previous one expired', async () => 
   expect(await extension.checkParagraph(A)).toMatchObject({ t: 'result' })
 })
 
+test('a new sign-in with the same client revokes nothing', async () => {
+  const { harness } = await startWithChatGpt()
+
+  await harness.signIn()
+
+  expect(harness.issuer.getValidRefreshTokens()).toEqual(['stub-refresh-1', 'stub-refresh-2'])
+})
+
 describe('signing out', () => {
   test.each([
     ['removeAi', (harness) => harness.sendCommand('removeAi')],

@@ -5,6 +5,7 @@ import { convertProviderError } from './provider-errors'
 
 function createClient({ baseUrl, bearerToken }: ApiAccess): OpenAI {
   const headers = {
+    Accept: 'application/json',
     Authorization: `Bearer ${bearerToken}`,
     'Content-Type': 'application/json',
     'User-Agent': 'Tellpad',

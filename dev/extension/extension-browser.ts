@@ -19,8 +19,6 @@ const EXTENSION_DIRECTORY = fileURLToPath(new URL('../../apps/extension', import
 
 export interface ExtensionBrowser {
   context: BrowserContext
-  /** Holds the `chrome` and `safari` builds. */
-  buildDirectory: string
   /** Opens the toolbar popup for the tab of `page`. */
   openPopup(page: Page): Promise<Page>
   /** Sets the popup's switch for the site that `page` shows. */
@@ -37,7 +35,7 @@ interface ExtensionBrowserOptions extends BrowserContextOptions {
 }
 
 /** Builds in a child process, because Vite cannot load inside Jest. */
-async function buildExtension(outputDirectory: string): Promise<void> {
+export async function buildExtension(outputDirectory: string): Promise<void> {
   const nodeArguments = ['--import', 'tsx', 'scripts/build.ts', outputDirectory]
   await promisify(execFile)(process.execPath, nodeArguments, {
     cwd: EXTENSION_DIRECTORY,
@@ -80,7 +78,6 @@ export async function launchExtensionBrowser({
 
   return {
     context,
-    buildDirectory,
     openPopup: (page) => openPopup(page, extensionId),
     setSiteEnabled(page, isOn) {
       const { hostname } = new URL(page.url())

@@ -41,6 +41,22 @@ export const popupScenarios: Record<string, Scenario> = {
     'research.department-of-astronomy.university.example.test',
     false,
   ),
+  'popup-permission-refused': async (context) => {
+    const popup = await createSiteScenario('blog.example.test', false)(context)
+    // Automation cannot answer the browser's prompt.
+    await popup.evaluate('chrome.permissions.request = async () => false')
+    await popup.getByRole('switch').first().click()
+    await popup.getByRole('alert').waitFor()
+    return popup
+  },
+  'popup-private-window': async (context) => {
+    const popup = await showConnectedPopup(context)
+    // Automation cannot open the popup in a private window.
+    await popup.addInitScript('chrome.tabs.query = async () => [{ incognito: true }]')
+    await popup.reload()
+    await popup.getByText('Off in private windows').waitFor()
+    return popup
+  },
   'popup-site-skipped': createSiteScenario('mail.example.test', true),
   'popup-unsupported-page': async (context) => {
     await context.page.goto('chrome://version/')

@@ -1,4 +1,5 @@
 import { CONTENT_SCRIPT_FILE } from '../file-names'
+import { SENSITIVE_DOMAINS } from '../sites/sensitive-domains'
 import {
   ALL_SITES_PATTERN,
   createSitePattern,
@@ -8,22 +9,22 @@ import {
 
 export type ScriptingApi = Pick<typeof chrome, 'scripting' | 'tabs'>
 
-async function registerContentScript(
-  { scripting }: ScriptingApi,
-  choices: SiteChoices,
-): Promise<void> {
-  const script = {
-    id: 'content',
-    js: [CONTENT_SCRIPT_FILE],
-    allFrames: true,
-    runAt: 'document_end' as const,
-    matches: choices.isAllSitesOn
-      ? [ALL_SITES_PATTERN]
-      : choices.enabledHostnames.map(createSitePattern),
-    excludeMatches: choices.disabledHostnames.map(createSitePattern),
-  }
-  await scripting.unregisterContentScripts()
-  if (script.matches.length > 0) await scripting.registerContentScripts([script])
+const SENSITIVE_PATTERNS = Object.values(SENSITIVE_DOMAINS)
+  .flat()
+  .map((domain) => createSitePattern(`*.${domain}`))
+
+/** Match patterns cannot express every skipped site. The relay stops the script on the others. */
+function listContentScripts(choices: SiteChoices): chrome.scripting.RegisteredContentScript[] {
+  const script = { js: [CONTENT_SCRIPT_FILE], allFrames: true, runAt: 'document_end' as const }
+  return [
+    { ...script, id: 'enabled-sites', matches: choices.enabledHostnames.map(createSitePattern) },
+    {
+      ...script,
+      id: 'all-sites',
+      matches: choices.isAllSitesOn ? [ALL_SITES_PATTERN] : [],
+      excludeMatches: [...SENSITIVE_PATTERNS, ...choices.disabledHostnames.map(createSitePattern)],
+    },
+  ].filter(({ matches }) => matches.length > 0)
 }
 
 async function updateTab(
@@ -43,7 +44,8 @@ async function updateTab(
 
 /** Applies `choices` to pages that load later, and to open tabs. */
 export async function syncContentScripts(api: ScriptingApi, choices: SiteChoices): Promise<void> {
-  await registerContentScript(api, choices)
+  await api.scripting.unregisterContentScripts()
+  await api.scripting.registerContentScripts(listContentScripts(choices))
   // Not awaited: a frozen tab answers only when the user returns to it.
   for (const tab of await api.tabs.query({})) void updateTab(api, tab, choices)
 }

@@ -19,7 +19,7 @@ function runCommand({ store, siteAccess }: PopupServices, command: PopupCommand)
     case 'requestApproval':
       return store.updateSettings({ token: crypto.randomUUID(), isDenied: false })
     case 'resetSettings':
-      return store.resetSettings()
+      return store.resetSettings().then(() => siteAccess.syncPermissions())
   }
 }
 

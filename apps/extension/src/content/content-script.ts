@@ -30,6 +30,7 @@ export function startContentScript(platform: ContentPlatform): AbortSignal {
     onRest: handleRest,
     onMiss: (point) => card.closeUnlessNear(point),
     onLeave: handleLeave,
+    onSentenceMove: () => card.close(),
   })
 
   function handleRest({ sentence, paragraph, nextParagraphs }: SentenceMatch, point: Point): void {
@@ -85,7 +86,7 @@ export function startContentScript(platform: ContentPlatform): AbortSignal {
   }
 
   function handleExit(): void {
-    tracker.handleExit()
+    tracker.handleInterrupt()
     card.close()
   }
 
@@ -97,6 +98,9 @@ export function startContentScript(platform: ContentPlatform): AbortSignal {
 
   link.events.on('message', handleMessage)
   link.events.on('disconnect', () => tracker.endRest())
-  platform.watchCursor({ handleMove, handleScroll, handleExit }, lifetime.signal)
+  platform.watchCursor(
+    { handleMove, handleScroll, handleExit, handleInterrupt: () => tracker.handleInterrupt() },
+    lifetime.signal,
+  )
   return lifetime.signal
 }

@@ -5,7 +5,9 @@ export interface CursorListener {
   handleMove(point: Point): void
   /** The content under the cursor scrolled, whether the user or the page scrolled it. */
   handleScroll(): void
-  /** The cursor no longer points at this page. */
+  /** The user is dragging, or has switched to another tab or window. */
+  handleInterrupt(): void
+  /** The cursor left this frame. */
   handleExit(): void
 }
 
@@ -41,6 +43,11 @@ export function watchCursor(listener: CursorListener, signal: AbortSignal): void
     listener.handleMove({ x: event.clientX, y: event.clientY })
   }
 
+  function reportInterrupt(): void {
+    isOnPage = false
+    listener.handleInterrupt()
+  }
+
   function reportExit(): void {
     isOnPage = false
     listener.handleExit()
@@ -49,9 +56,8 @@ export function watchCursor(listener: CursorListener, signal: AbortSignal): void
   function handlePointerMove(event: PointerEvent): void {
     // Browsers repeat the last position when the layout changes under a still cursor.
     if (event.screenX === lastEvent?.screenX && event.screenY === lastEvent.screenY) return
-    // With a button down, the user is selecting or dragging.
     if (event.buttons === 0) reportMove(event)
-    else reportExit()
+    else reportInterrupt()
   }
 
   function handlePointerOut({ relatedTarget }: PointerEvent): void {
@@ -71,7 +77,7 @@ export function watchCursor(listener: CursorListener, signal: AbortSignal): void
   }
 
   function handleBlur({ target }: FocusEvent): void {
-    if (target === window) reportExit()
+    if (target === window) reportInterrupt()
   }
 
   addTrustedListener('pointermove', handlePointerMove, options)
@@ -80,5 +86,5 @@ export function watchCursor(listener: CursorListener, signal: AbortSignal): void
   addTrustedListener('scroll', handleScroll, options)
   addTrustedListener('pointerout', handlePointerOut, options)
   addTrustedListener('blur', handleBlur, options)
-  document.addEventListener('visibilitychange', reportExit, options)
+  document.addEventListener('visibilitychange', reportInterrupt, options)
 }

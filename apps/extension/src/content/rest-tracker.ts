@@ -1,4 +1,3 @@
-import type { CursorListener } from './cursor-events'
 import { containsPoint, type Point, type Rect } from './geometry'
 
 export const REST_DELAY_MS = 300
@@ -12,10 +11,12 @@ interface RestTrackerOptions<Sentence> {
   /** The cursor came to rest where there is no sentence. */
   onMiss: (point: Point) => void
   onLeave: () => void
+  /** Follows `onLeave` if the sentence moved or disappeared from under the cursor. */
+  onSentenceMove: () => void
 }
 
 /** Turns cursor events into rests. While the cursor moves, it only compares cached rectangles. */
-export class RestTracker<Sentence> implements CursorListener {
+export class RestTracker<Sentence> {
   private point: Point | null = null
   private rest: { sentence: Sentence; rects: Rect[] } | null = null
   private restTimer: ReturnType<typeof setTimeout> | undefined
@@ -40,7 +41,7 @@ export class RestTracker<Sentence> implements CursorListener {
     if (this.restTimer !== undefined && this.point) this.restartRestTimer(this.point)
   }
 
-  handleExit(): void {
+  handleInterrupt(): void {
     this.point = null
     this.stopRestTimer()
     this.endRest()
@@ -83,6 +84,8 @@ export class RestTracker<Sentence> implements CursorListener {
   private verifyRest(): void {
     if (!this.rest || !this.point) return
     this.rest.rects = this.options.measureSentence(this.rest.sentence)
-    if (!containsPoint(this.rest.rects, this.point)) this.endRest()
+    if (containsPoint(this.rest.rects, this.point)) return
+    this.endRest()
+    this.options.onSentenceMove()
   }
 }

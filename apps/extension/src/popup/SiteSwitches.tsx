@@ -44,7 +44,7 @@ export default function SiteSwitches({ site, isAllSitesOn, onCommand }: Props): 
         <SwitchRow
           icon={Globe}
           title="All sites"
-          description="Skips local addresses and well-known mail, chat, document and banking sites"
+          description="Except local and well-known mail, chat, document and banking sites"
           isOn={isAllSitesOn}
           onChange={(isOn) => sendCommand({ t: 'setAllSites', isOn })}
         />

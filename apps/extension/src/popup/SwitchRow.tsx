@@ -2,6 +2,11 @@ import type { LucideIcon } from 'lucide-react'
 import { useId, type ReactNode } from 'react'
 import styles from './SwitchRow.module.css'
 
+/** Lets a long hostname wrap after a dot. */
+function addWordBreaks(text: string): ReactNode {
+  return text.split(/(?<=\.)/).flatMap((part, index) => [part, <wbr key={index} />])
+}
+
 interface Props {
   icon: LucideIcon
   title: string
@@ -22,7 +27,7 @@ export default function SwitchRow({
     <label className={styles.row}>
       <Icon size={20} aria-hidden />
       <span>
-        <span className={styles.title}>{title}</span>
+        <span className={styles.title}>{addWordBreaks(title)}</span>
         <span className={styles.description} id={descriptionId}>
           {description}
         </span>

@@ -41,7 +41,6 @@ button {
 
 [data-tone] {
   --tone: var(--blue);
-  --on-tone: var(--on-accent);
 }
 
 [data-tone='success'] {
@@ -50,7 +49,6 @@ button {
 
 [data-tone='warning'] {
   --tone: var(--yellow);
-  --on-tone: light-dark(var(--text), var(--on-accent));
 }
 
 [data-tone='error'] {

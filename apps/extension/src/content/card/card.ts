@@ -1,9 +1,9 @@
 import { checkErrorExplanations, type CheckErrorCode } from '@tellpad/shared/fact-check'
 import { addTrustedListener } from '../cursor-events'
-import { containsPoint, getBoundingRect, inflateRect, type Point } from '../geometry'
+import { containsPoint, getBoundingRect, inflateRect, type Point, type Rect } from '../geometry'
 import type { PageSentence } from '../page-sentence'
 import type { FlatTree } from '../text/flat-tree'
-import { CARD_GAP_PX, getCardPosition } from './card-position'
+import { CARD_GAP_PX, getCardLayout } from './card-layout'
 import { showOverlay } from './overlay'
 import { createErrorCard, createVerdictCard } from './views'
 
@@ -51,40 +51,42 @@ export class Card {
   }
 
   isAtPoint(point: Point): boolean {
-    if (!this.openCard) return false
-    const rect = this.openCard.view.getBoundingClientRect()
-    return containsPoint([inflateRect(rect, CARD_GAP_PX, CARD_GAP_PX)], point)
+    return containsPoint(this.measureRects(), point)
   }
 
   /** A cursor that pauses between the sentence and the card is still on its way to a link. */
   closeUnlessNear(point: Point): void {
     if (!this.openCard || !this.anchor) return
-    const cardRect = inflateRect(
-      this.openCard.view.getBoundingClientRect(),
-      CARD_GAP_PX,
-      CARD_GAP_PX,
-    )
-    const area = getBoundingRect([cardRect, ...this.anchor.sentence.measureRects()])
+    const area = getBoundingRect([...this.measureRects(), ...this.anchor.sentence.measureRects()])
     if (!containsPoint([area], point)) this.close()
   }
 
   updatePosition(): void {
     if (!this.openCard || !this.anchor || !window.visualViewport) return
     const { view } = this.openCard
-    const { width, height, scale } = window.visualViewport
-    const { x, y } = getCardPosition(
+    const { offsetLeft, offsetTop, width, height } = window.visualViewport
+    Object.assign(view.style, { width: '', height: '' })
+    const layout = getCardLayout(
       getBoundingRect(this.anchor.sentence.measureRects()),
       this.anchor.cursor,
       view.getBoundingClientRect(),
-      { width: width * scale, height: height * scale },
+      new DOMRect(offsetLeft, offsetTop, width, height),
     )
-    view.style.left = `${x}px`
-    view.style.top = `${y}px`
+    view.style.left = `${layout.x}px`
+    view.style.top = `${layout.y}px`
+    view.style.width = `${layout.width}px`
+    view.style.height = `${layout.height}px`
   }
 
   close(): void {
     this.openCard?.removeOverlay()
     this.openCard = null
+  }
+
+  /** The open card, with the gap around it. */
+  private measureRects(): Rect[] {
+    const rect = this.openCard?.view.getBoundingClientRect()
+    return rect ? [inflateRect(rect, CARD_GAP_PX, CARD_GAP_PX)] : []
   }
 
   private open(view: HTMLElement, contentKey: string): void {

@@ -44,6 +44,7 @@ export function getElementRole(
 
   const exclusion = getExclusion(element)
   if (exclusion) return exclusion
+  if (element.role === 'button' || element.localName === 'figcaption') return 'block'
   if (/^(inline|contents|ruby)$|math/.test(display)) return 'inline'
   if (display.startsWith('inline')) return isInRunningText(element) ? 'inline' : 'block'
   if (style.float !== 'none') return isDropCap(element) ? 'inline' : 'omitted'

@@ -1,5 +1,8 @@
 export type Direction = 'forward' | 'backward'
 
+/** Custom elements and `div`. */
+const USUAL_SHADOW_HOST_NAME = /-|^div$/
+
 function getSlotName(node: Node): string {
   return node instanceof Element ? node.slot : ''
 }
@@ -26,7 +29,7 @@ export class FlatTree {
   getParent(node: Node): Element | null {
     const { parentNode, parentElement } = node
     if (!parentElement) return parentNode instanceof ShadowRoot ? parentNode.host : null
-    const shadowRoot = this.getShadowRoot(parentElement)
+    const shadowRoot = this.getLikelyShadowRoot(parentElement)
     if (!shadowRoot) return parentElement
     const slots = [...shadowRoot.querySelectorAll('slot')]
     return slots.find(({ name }) => name === getSlotName(node)) ?? null
@@ -49,7 +52,7 @@ export class FlatTree {
       const child = findSlottedNode(getFirstDomChild(root.host, direction), slotName, direction)
       if (child) return child
     }
-    return getFirstDomChild(this.getShadowRoot(element) ?? element, direction)
+    return getFirstDomChild(this.getLikelyShadowRoot(element) ?? element, direction)
   }
 
   /** `parent` is the result of `getParent(node)`. */
@@ -57,5 +60,11 @@ export class FlatTree {
     const sibling = getDomSibling(node, direction)
     const isSlotted = parent instanceof HTMLSlotElement && node.parentNode !== parent
     return isSlotted ? findSlottedNode(sibling, parent.name, direction) : sibling
+  }
+
+  /** Asking for a closed root is too slow to do for each element of a walk. */
+  private getLikelyShadowRoot(element: Element): ShadowRoot | null {
+    const isUsualHost = USUAL_SHADOW_HOST_NAME.test(element.localName)
+    return isUsualHost ? this.getShadowRoot(element) : element.shadowRoot
   }
 }

@@ -57,6 +57,6 @@ export function isTextLegible(style: CSSStyleDeclaration): boolean {
   return (
     style.visibility === 'visible' &&
     parseFloat(style.fontSize) >= MIN_LEGIBLE_SIZE_PX &&
-    (!isTransparent(style.color) || style.backgroundClip === 'text')
+    (!isTransparent(style.webkitTextFillColor) || style.backgroundClip === 'text')
   )
 }

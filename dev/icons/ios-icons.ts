@@ -3,7 +3,7 @@ import { drawLogo, drawTile } from './artwork'
 import { removeAlphaChannel, type IconFiles, type RenderPng } from './png-renderer'
 
 const CATALOG_DIRECTORY = 'apps/mobile/ios/Tellpad/Images.xcassets'
-/** The size of the image view in LaunchScreen.storyboard. */
+/** The launch screen centres the image at this size. */
 const LAUNCH_LOGO_SIZE_PT = 120
 
 const APP_ICON_SLOTS = [

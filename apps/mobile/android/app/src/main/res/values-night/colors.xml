@@ -1,0 +1,3 @@
+<resources>
+    <color name="app_background">#14110d</color>
+</resources>

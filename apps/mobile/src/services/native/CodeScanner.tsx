@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Camera, useCameraDevice, useCodeScanner } from 'react-native-vision-camera'
-import type { CameraService, CodeScannerProps } from '../types'
+import type { CodeScannerProps } from '../types'
 
-function CodeScanner({
+export default function CodeScanner({
   isActive,
   onCodeScanned,
   onUnavailable,
@@ -36,11 +36,4 @@ function CodeScanner({
       onError={() => onUnavailable()}
     />
   )
-}
-
-export const visionCamera: CameraService = {
-  hasPermission: () => Camera.getCameraPermissionStatus() === 'granted',
-  // It always requests, because Android's status is `denied` even before the first prompt.
-  requestPermission: async () => (await Camera.requestCameraPermission()) === 'granted',
-  CodeScanner,
 }

@@ -14,6 +14,13 @@ function createSetupScenario(setup: AiSetup, steps: Step[] = []): Scenario {
   return createAiScenario({ account: { kind: 'none' }, pauseReason: 'noAi', setup }, steps)
 }
 
+function createErrorScenario(lastError: CheckErrorCode): Scenario {
+  if (lastError === 'dailyLimitReached')
+    return createAiScenario({ lastError, dailyLimit: 5_000, requestCountToday: 5_000 })
+  const isKeyError = lastError === 'invalidKey' || lastError === 'noCredit'
+  return createAiScenario(isKeyError ? { lastError, account: SAMPLE_KEY_ACCOUNT } : { lastError })
+}
+
 const errorCodes = Object.keys(checkErrorExplanations) as CheckErrorCode[]
 
 export const aiScenarios: Record<string, Scenario> = {
@@ -28,7 +35,14 @@ export const aiScenarios: Record<string, Scenario> = {
   'ai-setup-key': createSetupScenario({ status: 'idle' }, [OPEN_KEY_FORM]),
   'ai-setup-key-verifying': createSetupScenario({ status: 'verifyingKey' }, [OPEN_KEY_FORM]),
   'ai-setup-key-rejected': createSetupScenario(
-    { status: 'failed', field: 'apiKey', explanation: checkErrorExplanations.invalidKey },
+    {
+      status: 'failed',
+      field: 'apiKey',
+      explanation: {
+        ...checkErrorExplanations.invalidKey,
+        nextStep: 'Check that you copied all of it, or create a new key.',
+      },
+    },
     ENTER_KEY,
   ),
   'ai-setup-key-offline': createSetupScenario(
@@ -45,6 +59,9 @@ export const aiScenarios: Record<string, Scenario> = {
       models: [],
     },
   }),
+  'ai-account-change-failed': createAiScenario({
+    setup: { status: 'failed', field: null, explanation: checkErrorExplanations.offline },
+  }),
   'ai-account-unreadable': createAiScenario({ account: { kind: 'unreadable' } }),
   'ai-paused-no-phone': createAiScenario({ pauseReason: 'noPhone' }),
   'ai-paused-alerts-off': createAiScenario({ pauseReason: 'alertsOff' }),
@@ -54,6 +71,6 @@ export const aiScenarios: Record<string, Scenario> = {
     { scrollTo: 'Spending' },
   ]),
   ...Object.fromEntries(
-    errorCodes.map((lastError) => [`ai-error-${lastError}`, createAiScenario({ lastError })]),
+    errorCodes.map((lastError) => [`ai-error-${lastError}`, createErrorScenario(lastError)]),
   ),
 }

@@ -1,13 +1,12 @@
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import type { Page } from 'playwright-core'
+import { WINDOW_SIZE } from '../../../apps/mac/src/app/window-position'
 import { launchChromium } from '../../browser/chromium'
 import { startViteServer } from '../../browser/vite-server'
 import type { CaptureScreenshots } from '../types'
 import { scenarios } from './scenarios'
 import type { Step } from './types'
-
-const WINDOW_SIZE = { width: 360, height: 620 }
 
 export const captureScreenshots: CaptureScreenshots = async (outputDirectory, nameFilter) => {
   const browser = await launchChromium()

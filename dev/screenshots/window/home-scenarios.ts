@@ -1,15 +1,17 @@
 import { formatPairingCode, MAX_MAC_NAME_LENGTH } from '@tellpad/shared/protocol'
+import { createMacNames } from '../../../apps/mac/src/pairing/mac-names'
 import { SAMPLE_PAIRING, type WindowStateChanges } from '../../fakes/window-api'
 import type { Scenario } from './types'
 
 export const LONG_MAC_NAME = '🎧 The upstairs recording studio’s 16-inch MacBook Pro (2026) 🎹🎸🥁'
 
-function createPairingCode(macName: string): string {
+function createPairingCode(computerName: string): string {
+  const { macName, serviceName } = createMacNames(computerName)
   return formatPairingCode({
     v: 1,
     id: '6f1c2b7e-3d54-4a89-9c10-52e7b8a4d3f6',
     name: macName,
-    svc: 'Tellpad-6f1c2b7e',
+    svc: serviceName,
     port: SAMPLE_PAIRING.port,
     secret: btoa('sample secret for the screenshot'),
     host: SAMPLE_PAIRING.lanAddress,
@@ -44,6 +46,7 @@ export const homeScenarios: Record<string, Scenario> = {
     },
   },
   'home-waiting': { changes: { phones: [], extension: { connectedCount: 0 } } },
+  'home-unpaired': { changes: { ...firstRun, pairing: { ...firstPairing, pairingCode: null } } },
   'home-connected': {},
   'home-keyboard-focus': { steps: [{ press: 'Tab' }, { press: 'Tab' }] },
   'home-two-phones-long-name': {
@@ -77,6 +80,18 @@ export const homeScenarios: Record<string, Scenario> = {
   'home-ai-error': {
     changes: { factCheck: { lastError: 'dailyLimitReached', requestCountToday: 200 } },
   },
-  'home-command-rejected': { rejectingMethod: 'sendCommand', steps: [{ click: 'Pair a phone' }] },
+  'home-every-notice': {
+    changes: {
+      pairing: { ...SAMPLE_PAIRING, macName: LONG_MAC_NAME, bonjour: 'denied' },
+      isAccessibilityGranted: false,
+      trackpad: { macTapToClick: false },
+      factCheck: { lastError: 'signInExpired' },
+    },
+  },
+  'home-command-rejected': {
+    changes: { trackpad: { macTapToClick: false } },
+    rejectingMethod: 'sendCommand',
+    steps: [{ click: 'Always tap' }],
+  },
   'home-state-unavailable': { rejectingMethod: 'getState' },
 }

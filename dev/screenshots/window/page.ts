@@ -9,6 +9,6 @@ if (!scenario) throw new Error(`Unknown scenario "${scenarioName}"`)
 
 const api = new FakeWindowApi(createWindowState(scenario.changes))
 if (scenario.rejectingMethod) {
-  api[scenario.rejectingMethod] = () => Promise.reject(new Error('rejected by the scenario'))
+  api[scenario.rejectingMethod] = () => Promise.reject<never>(new Error('rejected by the scenario'))
 }
 renderWindow(document.body.appendChild(document.createElement('div')), api)

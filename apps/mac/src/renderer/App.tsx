@@ -32,8 +32,9 @@ export default function App({ api }: { api: WindowApi }): ReactNode {
   if (state === 'unavailable') {
     return (
       <View title="Tellpad">
-        <LinkArtwork status="failed" />
-        <Headline title="Tellpad isn’t responding">Quit Tellpad, then open it again.</Headline>
+        <Headline artwork={<LinkArtwork status="failed" />} title="Tellpad isn’t responding">
+          Quit Tellpad, then open it again.
+        </Headline>
       </View>
     )
   }

@@ -5,6 +5,15 @@
   --font-body: 400 14px/20px var(--font-family);
   --font-detail: 400 13px/18px var(--font-family);
   --font-caption: 400 12px/16px var(--font-family);
+  /* Keeps a contrast of 3:1 on a card, in both themes. */
+  --control-outline: color-mix(in srgb, var(--text-muted) 72%, var(--card));
+  --duration-transition: 140ms;
+  --duration-loop: 800ms;
+
+  @media (prefers-reduced-motion: reduce) {
+    --duration-transition: 0s;
+    --duration-loop: 0s;
+  }
 }
 
 * {
@@ -52,13 +61,4 @@ svg {
 /* A heading takes the focus only so that a screen reader announces it. */
 [tabindex='-1']:focus-visible {
   outline: none;
-}
-
-@media (prefers-reduced-motion: reduce) {
-  *,
-  ::before,
-  ::backdrop {
-    animation-duration: 0s !important;
-    transition: none !important;
-  }
 }

@@ -9,7 +9,7 @@ export function useWindowState(api: WindowApi): WindowStateResult {
   const [result, setResult] = useState<WindowStateResult>('loading')
 
   useEffect(() => {
-    // A change that arrives before the reply to `getState` is newer than that reply.
+    // The reply to `getState` must not overwrite a change that arrived before it.
     function setInitialResult(initialResult: WindowStateResult): void {
       setResult((current) => (current === 'loading' ? initialResult : current))
     }

@@ -1,11 +1,12 @@
-import { ArrowUpRight } from 'lucide-react'
+import { ArrowUpRight, CircleHelp } from 'lucide-react'
 import type { ReactNode } from 'react'
-import PermissionArtwork from '../artwork/PermissionArtwork'
+import WindowArtwork from '../artwork/WindowArtwork'
 import CommandButton from '../commands/CommandButton'
 import { useSetViewName } from '../navigation'
 import Card from '../ui/Card'
+import CardActions from '../ui/CardActions'
 import Headline from '../ui/Headline'
-import Notice from '../ui/Notice'
+import Row from '../ui/Row'
 import Steps from '../ui/Steps'
 import View from '../ui/View'
 
@@ -25,9 +26,11 @@ export default function AccessibilityView({ isGranted }: { isGranted: boolean })
         </CommandButton>
       }
     >
-      <PermissionArtwork isOn={isGranted} />
-      <Headline title={isGranted ? 'Accessibility is allowed' : 'Allow Accessibility'}>
-        Tellpad uses it to move the cursor, click and scroll for your phone.
+      <Headline
+        artwork={<WindowArtwork content={isGranted ? 'switchOn' : 'switchOff'} />}
+        title={isGranted ? 'Accessibility is allowed' : 'Allow Accessibility'}
+      >
+        It lets your phone move the cursor and click.
       </Headline>
       {!isGranted && (
         <Card>
@@ -42,15 +45,18 @@ export default function AccessibilityView({ isGranted }: { isGranted: boolean })
         </Card>
       )}
       {/* A rebuilt or updated app loses its grant, although macOS can still report it. */}
-      <Notice
-        tone="info"
-        title={isGranted ? 'Cursor still not moving?' : 'Already turned on?'}
-        nextStep="An update can cancel the permission. Remove Tellpad from the list, add it again, then relaunch."
-      >
-        <CommandButton variant="link" command={{ type: 'relaunch' }}>
-          Relaunch Tellpad
-        </CommandButton>
-      </Notice>
+      <Card>
+        <Row
+          icon={<CircleHelp />}
+          title={isGranted ? 'Cursor still not moving?' : 'Already turned on?'}
+          detail="An update can undo the permission. Remove Tellpad from the Accessibility list, add it again, then relaunch."
+        />
+        <CardActions>
+          <CommandButton variant="link" command={{ type: 'relaunch' }}>
+            Relaunch Tellpad
+          </CommandButton>
+        </CardActions>
+      </Card>
     </View>
   )
 }

@@ -4,14 +4,13 @@ import CheckAheadRow from '../ai/CheckAheadRow'
 import PrivacySection from '../ai/PrivacySection'
 import { useSetViewName } from '../navigation'
 import Card from '../ui/Card'
-import CardBody from '../ui/CardBody'
 import SegmentedControl from '../ui/SegmentedControl'
 import View from '../ui/View'
-import ApiKeyForm from './ApiKeyForm'
+import ApiKeyCard from './ApiKeyCard'
 import ChatGptIntroduction from './ChatGptIntroduction'
 import SetupFooter from './SetupFooter'
 import SignInWaitView from './SignInWaitView'
-import { useAiSetup, type AiSetupValues } from './useAiSetup'
+import { useAiSetup } from './useAiSetup'
 
 const METHOD_OPTIONS = [
   { value: 'chatGpt', label: 'ChatGPT' },
@@ -21,17 +20,12 @@ const METHOD_OPTIONS = [
 export default function AiSetupView({ factCheck }: { factCheck: FactCheckState }): ReactNode {
   const { account, setup } = factCheck
   const setViewName = useSetViewName()
-  const { values, changeValues, startSetup, cancelSetup } = useAiSetup(account)
+  const { values, changeValues, startSetup, cancelSetup } = useAiSetup(factCheck)
   const formId = useId()
   const hasBaseUrl = values.method === 'apiKey' && values.baseUrl.trim() !== ''
 
   function goBack(): void {
     setViewName(account.kind === 'none' ? 'home' : 'ai')
-  }
-
-  function changeMethod(method: AiSetupValues['method']): void {
-    changeValues({ method })
-    if (setup.status !== 'idle') cancelSetup()
   }
 
   if (setup.status === 'waitingForBrowser')
@@ -45,6 +39,12 @@ export default function AiSetupView({ factCheck }: { factCheck: FactCheckState }
         <SetupFooter formId={formId} method={values.method} setup={setup} onCancel={cancelSetup} />
       }
     >
+      <SegmentedControl
+        label="AI account"
+        options={METHOD_OPTIONS}
+        value={values.method}
+        onChange={(method) => changeValues({ method })}
+      />
       <form
         id={formId}
         onSubmit={(event) => {
@@ -52,21 +52,11 @@ export default function AiSetupView({ factCheck }: { factCheck: FactCheckState }
           void startSetup()
         }}
       >
-        <Card>
-          <CardBody>
-            <SegmentedControl
-              label="AI account"
-              options={METHOD_OPTIONS}
-              value={values.method}
-              onChange={changeMethod}
-            />
-            {values.method === 'chatGpt' ? (
-              <ChatGptIntroduction />
-            ) : (
-              <ApiKeyForm fields={values} setup={setup} onChange={changeValues} />
-            )}
-          </CardBody>
-        </Card>
+        {values.method === 'chatGpt' ? (
+          <ChatGptIntroduction />
+        ) : (
+          <ApiKeyCard fields={values} setup={setup} onChange={changeValues} />
+        )}
       </form>
       <Card>
         <CheckAheadRow isOn={factCheck.checkAhead} />

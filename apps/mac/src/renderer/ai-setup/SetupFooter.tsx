@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react'
 import type { AiSetup } from '../../fact-check/types'
 import Button from '../ui/Button'
-import ButtonGroup from '../ui/ButtonGroup'
 import Caption from '../ui/Caption'
 import Notice from '../ui/Notice'
 import Progress from '../ui/Progress'
@@ -21,12 +20,7 @@ export default function SetupFooter({ formId, method, setup, onCancel }: Props):
         <Notice tone="error" {...setup.explanation} />
       )}
       {setup.status === 'verifyingKey' ? (
-        <ButtonGroup>
-          <Progress>Verifying key…</Progress>
-          <Button variant="secondary" onClick={onCancel}>
-            Cancel
-          </Button>
-        </ButtonGroup>
+        <Progress label="Verifying the key…" onCancel={onCancel} />
       ) : (
         <Button variant="primary" type="submit" form={formId}>
           {method === 'chatGpt' ? 'Continue with ChatGPT' : 'Save key'}

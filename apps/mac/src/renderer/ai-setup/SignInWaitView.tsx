@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react'
-import BrowserArtwork from '../artwork/BrowserArtwork'
-import Button from '../ui/Button'
+import WindowArtwork from '../artwork/WindowArtwork'
 import Card from '../ui/Card'
-import CardBody from '../ui/CardBody'
 import Headline from '../ui/Headline'
 import Progress from '../ui/Progress'
 import Steps from '../ui/Steps'
@@ -18,14 +16,9 @@ export default function SignInWaitView({ onBack, onCancel }: Props): ReactNode {
     <View
       title="Sign in with ChatGPT"
       onBack={onBack}
-      footer={
-        <Button variant="secondary" onClick={onCancel}>
-          Cancel
-        </Button>
-      }
+      footer={<Progress label="Waiting for the browser…" onCancel={onCancel} />}
     >
-      <BrowserArtwork page="signIn" />
-      <Headline title="Finish in your browser">
+      <Headline artwork={<WindowArtwork content="signIn" />} title="Finish in your browser">
         ChatGPT’s sign-in page is open there. Tellpad never sees your password.
       </Headline>
       <Card>
@@ -37,9 +30,6 @@ export default function SignInWaitView({ onBack, onCancel }: Props): ReactNode {
             Let <b>Tellpad</b> use your plan
           </li>
         </Steps>
-        <CardBody>
-          <Progress>Waiting for the browser…</Progress>
-        </CardBody>
       </Card>
     </View>
   )

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react'
 import type { FactCheckCommand } from '../../fact-check/commands'
-import type { AiAccount } from '../../fact-check/types'
+import type { AiAccount, FactCheckState } from '../../fact-check/types'
 import { useSendCommand } from '../commands/useSendCommand'
 import { useSetViewName } from '../navigation'
 
@@ -18,7 +18,7 @@ interface AiSetupForm {
 }
 
 /** Holds what the user has typed until a setup succeeds. */
-export function useAiSetup(account: AiAccount): AiSetupForm {
+export function useAiSetup({ account, setup }: FactCheckState): AiSetupForm {
   const sendCommand = useSendCommand()
   const setViewName = useSetViewName()
   const [edits, setEdits] = useState<Partial<AiSetupValues>>({})
@@ -27,6 +27,8 @@ export function useAiSetup(account: AiAccount): AiSetupForm {
 
   function changeValues(changes: Partial<AiSetupValues>): void {
     setEdits({ ...edits, ...changes })
+    // An attempt or a failure applies only to the values that were submitted.
+    if (setup.status !== 'idle') cancelSetup()
   }
 
   async function startSetup(): Promise<void> {
@@ -35,7 +37,7 @@ export function useAiSetup(account: AiAccount): AiSetupForm {
     const state = await sendCommand(
       method === 'chatGpt' ? { type: 'signInWithChatGpt' } : { type: 'saveApiKey', ...fields },
     )
-    // A cancelled setup also ends as `idle`.
+    // The command resolves when the attempt ends. A cancelled attempt also ends as `idle`.
     if (state?.factCheck.setup.status === 'idle' && cancelCount === cancelCountRef.current) {
       setEdits({})
       setViewName((viewName) => (viewName === 'aiSetup' ? 'ai' : viewName))

@@ -18,15 +18,14 @@ const labelsByKind = {
 export default function AccountSection({ account }: { account: ConfiguredAccount }): ReactNode {
   const setViewName = useSetViewName()
   const labels = labelsByKind[account.kind]
-  const providerName = getProviderName(account)
   return (
     <Section title="Account">
       {account.kind === 'chatGpt' ? (
-        <Row icon={<MessageCircle />} title={providerName} detail={account.email ?? 'Signed in'} />
+        <Row icon={<MessageCircle />} title="ChatGPT" detail={account.email ?? 'Signed in'} />
       ) : (
         <Row
           icon={<KeyRound />}
-          title={providerName}
+          title={getProviderName(account)}
           detail={`API key ending in ${account.keySuffix}`}
         />
       )}

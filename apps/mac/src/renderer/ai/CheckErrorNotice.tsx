@@ -1,47 +1,59 @@
 import { checkErrorExplanations, type CheckErrorCode } from '@tellpad/shared/fact-check'
 import type { ReactNode } from 'react'
 import DestinationLink from '../commands/DestinationLink'
-import { useSetViewName } from '../navigation'
+import { useSetViewName, type ViewName } from '../navigation'
 import Button from '../ui/Button'
 import Notice from '../ui/Notice'
 
-/** Errors that need other credentials. */
-const setupActionLabels: Partial<Record<CheckErrorCode, string>> = {
-  invalidKey: 'Enter a new key',
-  noCredit: 'Use another account',
-  signInExpired: 'Sign in again',
-  planNotEligible: 'Use another account',
+interface ErrorAction {
+  label: string
+  viewName: ViewName
+  /** Replaces shared text that directs the user to this window. */
+  nextStep?: string
 }
 
-/** Errors that a field of the AI view resolves. Errors in neither table pass with time. */
-const settingsActionLabels: Partial<Record<CheckErrorCode, string>> = {
-  modelUnavailable: 'Choose a model',
-  searchUnavailable: 'Choose a model',
-  refused: 'Choose a model',
-  invalidResponse: 'Choose a model',
-  dailyLimitReached: 'Raise the limit',
+const CHOOSE_MODEL: ErrorAction = { label: 'Choose a model', viewName: 'ai' }
+const CHANGE_ACCOUNT: ErrorAction = { label: 'Use another account', viewName: 'aiSetup' }
+
+/** No setting resolves the errors that are missing here. */
+const actions: Partial<Record<CheckErrorCode, ErrorAction>> = {
+  invalidKey: {
+    label: 'Enter a new key',
+    viewName: 'aiSetup',
+    nextStep: 'It may have expired or been revoked.',
+  },
+  signInExpired: {
+    label: 'Sign in again',
+    viewName: 'aiSetup',
+    nextStep: 'Checks resume once you sign in.',
+  },
+  noCredit: CHANGE_ACCOUNT,
+  planNotEligible: CHANGE_ACCOUNT,
+  modelUnavailable: { ...CHOOSE_MODEL, nextStep: 'Switch to another model.' },
+  searchUnavailable: { ...CHOOSE_MODEL, nextStep: 'Switch to a model with web search.' },
+  invalidResponse: { ...CHOOSE_MODEL, nextStep: 'Try again, or switch to another model.' },
+  refused: CHOOSE_MODEL,
+  dailyLimitReached: {
+    label: 'Raise the limit',
+    viewName: 'ai',
+    nextStep: 'Raise the limit, or wait until tomorrow.',
+  },
 }
 
 interface Props {
   errorCode: CheckErrorCode
-  /** Omitted in the AI view itself. */
-  onOpenAiSettings?: () => void
+  currentViewName: ViewName
 }
 
-export default function CheckErrorNotice({ errorCode, onOpenAiSettings }: Props): ReactNode {
+export default function CheckErrorNotice({ errorCode, currentViewName }: Props): ReactNode {
   const setViewName = useSetViewName()
-  const setupLabel = setupActionLabels[errorCode]
-  const settingsLabel = settingsActionLabels[errorCode]
+  const { title, nextStep } = checkErrorExplanations[errorCode]
+  const action = actions[errorCode]
   return (
-    <Notice tone="error" {...checkErrorExplanations[errorCode]}>
-      {setupLabel && (
-        <Button variant="link" onClick={() => setViewName('aiSetup')}>
-          {setupLabel}
-        </Button>
-      )}
-      {settingsLabel && onOpenAiSettings && (
-        <Button variant="link" onClick={onOpenAiSettings}>
-          {settingsLabel}
+    <Notice tone="error" title={title} nextStep={action?.nextStep ?? nextStep}>
+      {action && action.viewName !== currentViewName && (
+        <Button variant="link" onClick={() => setViewName(action.viewName)}>
+          {action.label}
         </Button>
       )}
       {errorCode === 'planLimitReached' && (

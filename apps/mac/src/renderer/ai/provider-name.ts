@@ -2,7 +2,7 @@ import type { AiAccount } from '../../fact-check/types'
 
 export type ConfiguredAccount = Extract<AiAccount, { kind: 'chatGpt' | 'apiKey' }>
 
+/** Returns the name of the company or host that receives the checked text. */
 export function getProviderName(account: ConfiguredAccount): string {
-  if (account.kind === 'chatGpt') return 'ChatGPT'
-  return account.baseUrl === null ? 'OpenAI' : new URL(account.baseUrl).host
+  return account.kind === 'apiKey' && account.baseUrl ? new URL(account.baseUrl).host : 'OpenAI'
 }

@@ -2,7 +2,7 @@
   stroke-dasharray: 0 8;
 
   &[data-status='starting'] {
-    animation: move-dots 500ms linear infinite;
+    animation: move-dots var(--duration-loop) linear infinite;
   }
 }
 

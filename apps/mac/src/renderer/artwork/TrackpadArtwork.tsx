@@ -8,11 +8,11 @@ import Shape from './Shape'
 export default function TrackpadArtwork(): ReactNode {
   return (
     <Artwork>
-      <Shape level="uncertain" x={-2} y={33} size={136} />
+      <Shape level="uncertain" x={-2} y={44} size={124} />
       <Shape level="true" x={140} y={-5} size={170} />
       <Shape level="false" x={254} y={92} size={72} />
       <Cursor transform="translate(222 40)" fill="var(--on-accent)" />
-      <g transform="translate(94 12) rotate(-8)" fill="none">
+      <g transform="translate(90 14) rotate(-8)" fill="none">
         <rect x={-4} y={-4} width={86} height={152} rx={18} fill="var(--background)" />
         <rect
           width={78}

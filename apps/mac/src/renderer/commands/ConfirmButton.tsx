@@ -11,6 +11,7 @@ interface Props {
   question: string
   consequence: string
   command: WindowCommand
+  onSuccess?: () => void
 }
 
 /** Sends a destructive `command` after the user confirms it. */
@@ -20,6 +21,7 @@ export default function ConfirmButton({
   question,
   consequence,
   command,
+  onSuccess,
 }: Props): ReactNode {
   const sendCommand = useSendCommand()
   const [isDialogOpen, setIsDialogOpen] = useState(false)
@@ -28,9 +30,9 @@ export default function ConfirmButton({
     setIsDialogOpen(false)
   }
 
-  function confirmCommand(): void {
+  async function confirmCommand(): Promise<void> {
     closeDialog()
-    void sendCommand(command)
+    if (await sendCommand(command)) onSuccess?.()
   }
 
   return (
@@ -44,7 +46,7 @@ export default function ConfirmButton({
             <Button variant="secondary" onClick={closeDialog}>
               Cancel
             </Button>
-            <Button variant="danger" onClick={confirmCommand}>
+            <Button variant="danger" onClick={() => void confirmCommand()}>
               {label}
             </Button>
           </ButtonGroup>

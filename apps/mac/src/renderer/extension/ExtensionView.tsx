@@ -1,17 +1,19 @@
 import { FolderOpen } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import type { ExtensionStatus } from '../../fact-check/types'
-import BrowserArtwork from '../artwork/BrowserArtwork'
+import WindowArtwork from '../artwork/WindowArtwork'
 import CommandButton from '../commands/CommandButton'
 import { useSetViewName } from '../navigation'
 import CardBody from '../ui/CardBody'
+import Headline from '../ui/Headline'
 import Section from '../ui/Section'
 import SegmentedControl from '../ui/SegmentedControl'
 import Steps from '../ui/Steps'
 import View from '../ui/View'
-import ConnectionCard from './ConnectionCard'
+import ApprovedBrowsersCard from './ApprovedBrowsersCard'
 import { installGuides, type BrowserName } from './install-guides'
 import PortNotice from './PortNotice'
+import { formatConnectedCount } from './summarize-extension'
 
 const BROWSER_OPTIONS = [
   { value: 'Chrome', label: 'Chrome' },
@@ -19,6 +21,7 @@ const BROWSER_OPTIONS = [
 ] as const
 
 export default function ExtensionView({ extension }: { extension: ExtensionStatus }): ReactNode {
+  const { port, connectedCount, approvedCount } = extension
   const setViewName = useSetViewName()
   const [browserName, setBrowserName] = useState<BrowserName>('Chrome')
   const { steps, footnote, destination } = installGuides[browserName]
@@ -29,7 +32,7 @@ export default function ExtensionView({ extension }: { extension: ExtensionStatu
       onBack={() => setViewName('home')}
       footer={
         <CommandButton
-          variant={extension.approvedCount === 0 ? 'primary' : 'secondary'}
+          variant={approvedCount === 0 ? 'primary' : 'secondary'}
           icon={FolderOpen}
           command={{ type: 'openDestination', destination }}
         >
@@ -37,9 +40,16 @@ export default function ExtensionView({ extension }: { extension: ExtensionStatu
         </CommandButton>
       }
     >
-      <BrowserArtwork page="article" />
-      <PortNotice port={extension.port} />
-      <ConnectionCard extension={extension} />
+      <Headline
+        isCompact
+        artwork={<WindowArtwork content="article" />}
+        eyebrow="Status"
+        title={connectedCount > 0 ? formatConnectedCount(connectedCount) : 'No browser connected'}
+      >
+        The extension finds the sentence under the cursor and shows its verdict on the page.
+      </Headline>
+      <PortNotice port={port} />
+      {approvedCount > 0 && <ApprovedBrowsersCard approvedCount={approvedCount} />}
       <Section title="Install" footnote={footnote}>
         <CardBody>
           <SegmentedControl

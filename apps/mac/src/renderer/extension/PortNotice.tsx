@@ -9,8 +9,8 @@ export default function PortNotice({ port }: { port: number | null }): ReactNode
     return (
       <Notice
         tone="error"
-        title="Tellpad couldn’t open its port"
-        nextStep="Allow it in your firewall or security app, then relaunch."
+        title="Browsers can’t connect"
+        nextStep="Tellpad couldn’t open its port. Allow it in your firewall or security app, then relaunch."
       >
         <CommandButton variant="link" command={{ type: 'relaunch' }}>
           Relaunch Tellpad

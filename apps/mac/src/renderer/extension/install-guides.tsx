@@ -19,7 +19,7 @@ export const installGuides: Record<BrowserName, InstallGuide> = {
           Go to <b>chrome://extensions</b> and turn on <b>Developer mode</b>
         </li>
         <li>
-          Click <b>Load unpacked</b> and pick the folder
+          Click <b>Load unpacked</b>, then drag the folder into the dialog
         </li>
       </>
     ),
@@ -32,7 +32,8 @@ export const installGuides: Record<BrowserName, InstallGuide> = {
           In <b>Settings › Advanced</b>, turn on <b>Show features for web developers</b>
         </li>
         <li>
-          In <b>Settings › Developer</b>, click <b>Add Temporary Extension</b> and pick the folder
+          In <b>Settings › Developer</b>, click <b>Add Temporary Extension</b>, then drag the folder
+          into the dialog
         </li>
       </>
     ),

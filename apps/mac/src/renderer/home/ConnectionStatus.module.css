@@ -1,14 +1,19 @@
 .phone {
-  display: flex;
-  align-items: baseline;
-  gap: var(--space-2);
+  position: relative;
+  padding-inline-start: 18px;
 
   &::before {
     content: '';
-    flex: none;
+    position: absolute;
+    top: 5px;
+    left: 0;
     width: 10px;
     height: 10px;
     border-radius: 50%;
     background: var(--green);
   }
+}
+
+.alerts {
+  white-space: nowrap;
 }

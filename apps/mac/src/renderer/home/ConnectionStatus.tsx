@@ -14,30 +14,32 @@ interface Props {
 export default function ConnectionStatus({ pairing, phones }: Props): ReactNode {
   if (phones.length === 0) {
     return (
-      <>
-        <LinkArtwork status={pairing.lanAddress === null ? 'failed' : 'idle'} />
-        <Headline eyebrow={pairing.macName} title="Waiting for your phone">
-          Open Tellpad on it, on the same Wi-Fi.
-        </Headline>
-      </>
+      <Headline
+        artwork={<LinkArtwork status={pairing.lanAddress === null ? 'failed' : 'idle'} />}
+        eyebrow={pairing.macName}
+        title={pairing.hasPairedPhone ? 'Waiting for your phone' : 'No phone paired yet'}
+      >
+        {pairing.hasPairedPhone
+          ? 'Open Tellpad on it, on the same Wi-Fi.'
+          : 'Scan this Mac’s code once to pair.'}
+      </Headline>
     )
   }
 
   return (
-    <>
-      <TrackpadArtwork />
-      <Headline
-        eyebrow={pairing.macName}
-        title={phones.length === 1 ? 'Phone connected' : `${phones.length} phones connected`}
-      >
-        <ul aria-label="Connected phones">
-          {phones.map((phone) => (
-            <li key={phone.sessionId} className={styles.phone}>
-              {phone.address} · Fact alerts {phone.hasFactAlerts ? 'on' : 'off'}
-            </li>
-          ))}
-        </ul>
-      </Headline>
-    </>
+    <Headline
+      artwork={<TrackpadArtwork />}
+      eyebrow={pairing.macName}
+      title={phones.length === 1 ? 'Phone connected' : `${phones.length} phones connected`}
+    >
+      <ul aria-label="Connected phones">
+        {phones.map((phone) => (
+          <li key={phone.sessionId} className={styles.phone}>
+            {phone.address} ·{' '}
+            <span className={styles.alerts}>Fact alerts {phone.hasFactAlerts ? 'on' : 'off'}</span>
+          </li>
+        ))}
+      </ul>
+    </Headline>
   )
 }

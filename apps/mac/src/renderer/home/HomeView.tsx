@@ -18,7 +18,7 @@ import TapToClickNotice from './TapToClickNotice'
 export default function HomeView({ state }: { state: WindowState }): ReactNode {
   const setViewName = useSetViewName()
   const { pairing } = state
-  const isCodeHidden = pairing.status === 'ready' && pairing.pairingCode === null
+  const isStatusVisible = pairing.status === 'ready' && pairing.pairingCode === null
 
   return (
     <View
@@ -26,12 +26,12 @@ export default function HomeView({ state }: { state: WindowState }): ReactNode {
       headerAction={
         <IconButton icon={Settings} label="Settings" onClick={() => setViewName('settings')} />
       }
-      footer={isCodeHidden && <PairPhoneButton />}
+      footer={isStatusVisible && <PairPhoneButton hasPairedPhone={pairing.hasPairedPhone} />}
     >
       {renderPairing(state)}
       <SetupErrors state={state} />
       <SetupChecklist state={state} />
-      <TapToClickNotice trackpad={state.trackpad} />
+      {isStatusVisible && <TapToClickNotice trackpad={state.trackpad} />}
     </View>
   )
 }
@@ -39,12 +39,9 @@ export default function HomeView({ state }: { state: WindowState }): ReactNode {
 function renderPairing({ pairing, phones }: WindowState): ReactNode {
   if (pairing.status === 'starting') {
     return (
-      <>
-        <LinkArtwork status="starting" />
-        <Headline title="Starting…">
-          If macOS asks to let Tellpad use your keychain, choose Always Allow.
-        </Headline>
-      </>
+      <Headline artwork={<LinkArtwork status="starting" />} title="Starting…">
+        If macOS asks to let Tellpad use your keychain, choose Always Allow.
+      </Headline>
     )
   }
   if (pairing.status === 'error') return <PairingError errorCode={pairing.errorCode} />
@@ -59,7 +56,7 @@ function renderPairing({ pairing, phones }: WindowState): ReactNode {
   return (
     <>
       <NetworkNotice pairing={pairing} />
-      <PairingCode code={pairing.pairingCode} canHide={pairing.hasPairedPhone} />
+      <PairingCode code={pairing.pairingCode} />
     </>
   )
 }

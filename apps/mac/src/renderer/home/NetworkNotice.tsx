@@ -1,14 +1,7 @@
 import type { ReactNode } from 'react'
-import CommandButton from '../commands/CommandButton'
 import DestinationLink from '../commands/DestinationLink'
 import Notice from '../ui/Notice'
 import type { ReadyPairing } from './types'
-
-const retryButton = (
-  <CommandButton variant="link" command={{ type: 'retryPairing' }}>
-    Retry
-  </CommandButton>
-)
 
 export default function NetworkNotice({ pairing }: { pairing: ReadyPairing }): ReactNode {
   if (pairing.lanAddress === null) {
@@ -16,7 +9,7 @@ export default function NetworkNotice({ pairing }: { pairing: ReadyPairing }): R
       <Notice
         tone="error"
         title="This Mac isn’t on a network"
-        nextStep="Join the same Wi-Fi as your phone."
+        nextStep="Join the same Wi-Fi as your phone. Tellpad picks up the change by itself."
       />
     )
   }
@@ -28,10 +21,9 @@ export default function NetworkNotice({ pairing }: { pairing: ReadyPairing }): R
         <Notice
           tone="error"
           title="Local Network access is off"
-          nextStep="Turn it on so phones can find this Mac."
+          nextStep="Turn it on for Tellpad, so phones can find this Mac when its address changes."
         >
           <DestinationLink destination="localNetworkSettings">Open System Settings</DestinationLink>
-          {retryButton}
         </Notice>
       )
     case 'failed':
@@ -39,10 +31,8 @@ export default function NetworkNotice({ pairing }: { pairing: ReadyPairing }): R
         <Notice
           tone="error"
           title="Phones may not find this Mac"
-          nextStep="Bonjour didn’t start. Retry, or scan the code again if your phone can’t connect."
-        >
-          {retryButton}
-        </Notice>
+          nextStep="Bonjour didn’t start, and Tellpad keeps trying. If your phone can’t connect, scan the code again."
+        />
       )
   }
 }

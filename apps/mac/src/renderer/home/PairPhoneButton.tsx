@@ -3,17 +3,21 @@ import type { ReactNode } from 'react'
 import CommandButton from '../commands/CommandButton'
 import Caption from '../ui/Caption'
 
-export default function PairPhoneButton(): ReactNode {
+export default function PairPhoneButton({
+  hasPairedPhone,
+}: {
+  hasPairedPhone: boolean
+}): ReactNode {
   return (
     <>
       <CommandButton
-        variant="secondary"
+        variant={hasPairedPhone ? 'secondary' : 'primary'}
         icon={QrCode}
         command={{ type: 'setPairingCodeVisible', isVisible: true }}
       >
         Pair a phone
       </CommandButton>
-      <Caption>The code is hidden because it holds this Mac’s secret.</Caption>
+      <Caption>The code stays hidden because it holds a secret.</Caption>
     </>
   )
 }

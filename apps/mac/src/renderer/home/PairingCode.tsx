@@ -4,12 +4,7 @@ import Brackets from '../ui/Brackets'
 import styles from './PairingCode.module.css'
 import QrImage from './QrImage'
 
-interface Props {
-  code: string
-  canHide: boolean
-}
-
-export default function PairingCode({ code, canHide }: Props): ReactNode {
+export default function PairingCode({ code }: { code: string }): ReactNode {
   return (
     <div className={styles.pairingCode}>
       <Brackets>
@@ -18,14 +13,9 @@ export default function PairingCode({ code, canHide }: Props): ReactNode {
       <h2 className={styles.title}>Scan with Tellpad on your phone</h2>
       <p className={styles.warning}>
         This code holds a secret. Anyone who scans it can control this Mac.{' '}
-        {canHide && (
-          <CommandButton
-            variant="link"
-            command={{ type: 'setPairingCodeVisible', isVisible: false }}
-          >
-            Hide code
-          </CommandButton>
-        )}
+        <CommandButton variant="link" command={{ type: 'setPairingCodeVisible', isVisible: false }}>
+          Hide code
+        </CommandButton>
       </p>
     </div>
   )

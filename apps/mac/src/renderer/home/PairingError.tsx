@@ -30,8 +30,9 @@ export default function PairingError({ errorCode }: { errorCode: PairingErrorCod
   const { title, nextStep } = explanations[errorCode]
   return (
     <>
-      <LinkArtwork status="failed" />
-      <Headline title={title}>{nextStep}</Headline>
+      <Headline artwork={<LinkArtwork status="failed" />} title={title}>
+        {nextStep}
+      </Headline>
       <ButtonGroup>
         <CommandButton variant="primary" icon={RotateCw} command={{ type: 'retryPairing' }}>
           Retry

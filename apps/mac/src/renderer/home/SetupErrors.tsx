@@ -2,12 +2,10 @@ import type { ReactNode } from 'react'
 import type { WindowState } from '../../app/window-state'
 import CheckErrorNotice from '../ai/CheckErrorNotice'
 import CommandButton from '../commands/CommandButton'
-import { useSetViewName } from '../navigation'
 import Notice from '../ui/Notice'
 
 /** Explains a checklist item that stops the user now. */
 export default function SetupErrors({ state }: { state: WindowState }): ReactNode {
-  const setViewName = useSetViewName()
   const { lastError } = state.factCheck
   return (
     <>
@@ -25,9 +23,7 @@ export default function SetupErrors({ state }: { state: WindowState }): ReactNod
           </CommandButton>
         </Notice>
       )}
-      {lastError && (
-        <CheckErrorNotice errorCode={lastError} onOpenAiSettings={() => setViewName('ai')} />
-      )}
+      {lastError && <CheckErrorNotice errorCode={lastError} currentViewName="home" />}
     </>
   )
 }

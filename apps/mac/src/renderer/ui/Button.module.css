@@ -10,7 +10,7 @@
   font: var(--font-strong);
   font-weight: 700;
   white-space: nowrap;
-  transition: background-color 120ms;
+  transition: background-color var(--duration-transition);
 
   &[data-variant='primary'],
   &[data-variant='link'] {

@@ -10,7 +10,7 @@
   background: var(--card);
   color: inherit;
   text-align: start;
-  animation: slide-in 160ms ease-out;
+  animation: slide-in var(--duration-transition) ease-out;
 
   &::backdrop {
     background: rgb(0 0 0 / 55%);

@@ -19,7 +19,7 @@
   width: 100%;
   height: 36px;
   padding-inline: 10px;
-  border: 1px solid color-mix(in srgb, var(--text-muted) 72%, var(--card));
+  border: 1px solid var(--control-outline);
   border-radius: 8px;
   background: var(--background);
   text-overflow: ellipsis;

@@ -9,7 +9,7 @@
   border: 6px solid transparent;
   border-radius: 14px;
   background-clip: padding-box;
-  transition: background-color 120ms;
+  transition: background-color var(--duration-transition);
 
   &:hover {
     background-color: color-mix(in srgb, currentColor 10%, transparent);

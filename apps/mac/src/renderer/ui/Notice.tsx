@@ -1,24 +1,18 @@
 import type { Explanation } from '@tellpad/shared/fact-check'
 import { CircleAlert, Info } from 'lucide-react'
-import type { ReactNode, Ref } from 'react'
+import type { ReactNode } from 'react'
 import styles from './Notice.module.css'
 
 interface Props extends Explanation {
   tone: 'error' | 'info'
-  ref?: Ref<HTMLDivElement>
   /** Link buttons that carry out `nextStep`. */
   children?: ReactNode
 }
 
-export default function Notice({ tone, title, nextStep, ref, children }: Props): ReactNode {
+export default function Notice({ tone, title, nextStep, children }: Props): ReactNode {
   const Icon = tone === 'error' ? CircleAlert : Info
   return (
-    <div
-      ref={ref}
-      className={styles.notice}
-      data-tone={tone}
-      role={tone === 'error' ? 'alert' : 'status'}
-    >
+    <div className={styles.notice} data-tone={tone} role={tone === 'error' ? 'alert' : 'status'}>
       <Icon size={20} className={styles.icon} />
       <div>
         <p className={styles.title}>{title}</p>

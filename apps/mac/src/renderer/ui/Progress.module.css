@@ -1,14 +1,21 @@
 .progress {
   display: flex;
   align-items: center;
-  gap: var(--space-2);
+  gap: var(--space-3);
+  height: var(--target-size);
+  padding-inline: 14px;
+  border-radius: var(--radius-control);
+  background: var(--inset);
+}
+
+.label {
+  flex: 1;
   font: var(--font-strong);
-  white-space: nowrap;
 }
 
 .spinner {
   color: var(--blue);
-  animation: spin 900ms linear infinite;
+  animation: spin var(--duration-loop) linear infinite;
 }
 
 @keyframes spin {

@@ -1,13 +1,24 @@
 import { LoaderCircle } from 'lucide-react'
 import type { ReactNode } from 'react'
+import Button from './Button'
 import styles from './Progress.module.css'
 
-/** A spinner beside the name of the work in progress. */
-export default function Progress({ children }: { children: string }): ReactNode {
+interface Props {
+  label: string
+  onCancel: () => void
+}
+
+/** Replaces a button while its work is in progress. */
+export default function Progress({ label, onCancel }: Props): ReactNode {
   return (
-    <p role="status" className={styles.progress}>
-      <LoaderCircle size={18} strokeWidth={2.5} className={styles.spinner} />
-      {children}
-    </p>
+    <div className={styles.progress}>
+      <LoaderCircle size={20} className={styles.spinner} />
+      <p role="status" className={styles.label}>
+        {label}
+      </p>
+      <Button variant="link" onClick={onCancel}>
+        Cancel
+      </Button>
+    </div>
   )
 }

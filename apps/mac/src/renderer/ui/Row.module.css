@@ -9,7 +9,7 @@
 
 button.row,
 label.row {
-  transition: background-color 120ms;
+  transition: background-color var(--duration-transition);
 
   &:hover {
     background: color-mix(in srgb, var(--inset) 50%, transparent);

@@ -12,7 +12,7 @@
   border-radius: 7px;
   font: var(--font-strong);
   text-align: center;
-  transition: background-color 120ms;
+  transition: background-color var(--duration-transition);
 
   &:hover {
     background: var(--divider);

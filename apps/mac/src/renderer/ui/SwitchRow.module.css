@@ -4,9 +4,9 @@
   height: 24px;
   padding: 3px;
   border-radius: 12px;
-  background: color-mix(in srgb, var(--text-muted) 72%, var(--card));
+  background: var(--control-outline);
   appearance: none;
-  transition: background-color 150ms;
+  transition: background-color var(--duration-transition);
 
   &::before {
     content: '';
@@ -14,8 +14,8 @@
     width: 18px;
     height: 18px;
     border-radius: 50%;
-    background: var(--on-accent);
-    transition: translate 150ms;
+    background: light-dark(var(--card), var(--text));
+    transition: translate var(--duration-transition);
   }
 
   &:checked {

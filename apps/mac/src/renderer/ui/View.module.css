@@ -32,10 +32,14 @@
   padding: var(--space-1) var(--screen-margin) var(--space-4);
   overflow-y: auto;
   outline-offset: -2px;
-  scroll-padding-block: var(--space-10);
+  scroll-padding-block: var(--space-4);
   scroll-timeline: --content-scroll;
   scrollbar-color: var(--text-muted) transparent;
   scrollbar-width: thin;
+
+  &:has(+ .footer) {
+    padding-bottom: var(--space-1);
+  }
 }
 
 .footer {
@@ -43,10 +47,13 @@
   gap: var(--space-2);
   padding: var(--space-3) var(--screen-margin) var(--space-4);
   border-top: 1px solid transparent;
-  text-align: center;
   animation: show-divider 1ms linear both reverse;
   animation-timeline: --content-scroll;
   animation-range: calc(100% - 8px) 100%;
+
+  > p {
+    text-align: center;
+  }
 }
 
 /* The header and the footer each show a divider only while content is scrolled under them. */

@@ -21,7 +21,7 @@ export default function View({ title, onBack, headerAction, footer, children }: 
   // `Activity` runs this again each time the view becomes visible.
   useEffect(() => {
     titleRef.current?.focus({ preventScroll: true })
-    contentRef.current?.scrollTo(0, 0)
+    if (contentRef.current) contentRef.current.scrollTop = 0
   }, [])
 
   return (

@@ -1,14 +1,12 @@
 import { useWindowDimensions } from 'react-native'
 
 const COMPACT_HEIGHT_PT = 700
-const TABLET_SHORT_SIDE_PT = 600
 const LARGE_FONT_SCALE = 1.35
 
 interface Layout {
   isLandscape: boolean
   /** A small phone, or any phone in landscape. */
   isCompact: boolean
-  isTablet: boolean
   hasLargeText: boolean
 }
 
@@ -17,7 +15,6 @@ export function useLayout(): Layout {
   return {
     isLandscape: width > height,
     isCompact: height < COMPACT_HEIGHT_PT,
-    isTablet: Math.min(width, height) >= TABLET_SHORT_SIDE_PT,
     hasLargeText: fontScale >= LARGE_FONT_SCALE,
   }
 }

@@ -8,11 +8,7 @@ import ScreenLayout from '../components/ui/ScreenLayout'
 export default function HapticPreviewScreen(): ReactElement {
   return (
     <ScreenLayout topBar={<BackBar />}>
-      <ScreenHeading
-        overline="No Mac needed"
-        title="Feel each vibration"
-        description="Tap one to play it."
-      />
+      <ScreenHeading overline="Tap to play" title="Feel each vibration" />
       <TrackpadPatterns />
       <VerdictPatterns />
     </ScreenLayout>

@@ -25,7 +25,7 @@ export default function WelcomeScreen(): ReactElement {
       <ScreenHeading
         overline="Tellpad"
         title="A trackpad that tells you what’s false."
-        description="Control your Mac without looking, and feel a warning when the cursor rests on a false claim."
+        description="Control your Mac without looking, and feel it when you point at a false claim."
       />
       <Requirements />
     </ScreenLayout>

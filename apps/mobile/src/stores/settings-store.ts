@@ -26,9 +26,14 @@ export function createSettingsStore(storage: KeyValueStorage): SettingsStore {
   const introductionRecord = createIntroductionRecord(storage)
   const storedSettings = settingsRecord.readData()
   const introduction = introductionRecord.readData()
+  // Unreadable settings may have had fact alerts off. Turning them on would send text to an AI.
+  const fallbackSettings =
+    storedSettings.status === 'unreadable'
+      ? { ...DEFAULT_SETTINGS, factAlerts: false }
+      : DEFAULT_SETTINGS
 
   return createStore((set, get) => ({
-    settings: storedSettings.status === 'ok' ? storedSettings.data : DEFAULT_SETTINGS,
+    settings: storedSettings.status === 'ok' ? storedSettings.data : fallbackSettings,
     problem: storedSettings.status === 'unreadable' ? 'loadFailed' : null,
     isIntroductionVisible: introduction.status !== 'ok' || !introduction.data.isDismissed,
 

@@ -1,12 +1,12 @@
-import { darkColors, lightColors, palette, type ThemeColors } from '@tellpad/shared/theme'
+import { darkColors, lightColors, palette, sizes, type ThemeColors } from '@tellpad/shared/theme'
 import { createContext, use } from 'react'
-import type { TextStyle } from 'react-native'
+import type { TextStyle, ViewStyle } from 'react-native'
 
 export { palette, radii, sizes, spacing, verdictShapes } from '@tellpad/shared/theme'
 
 export type ColorName = keyof ThemeColors
 
-export interface Theme {
+interface Theme {
   isDark: boolean
   colors: ThemeColors
 }
@@ -14,7 +14,7 @@ export interface Theme {
 export const lightTheme: Theme = { isDark: false, colors: lightColors }
 export const darkTheme: Theme = { isDark: true, colors: darkColors }
 
-/** Black in both colour schemes, with the dimmest text that still has a contrast of 4.5:1. */
+/** Black in both colour schemes, with dim text that still has a contrast above 4.5:1. */
 export const trackpadTheme: Theme = {
   isDark: true,
   colors: {
@@ -25,8 +25,19 @@ export const trackpadTheme: Theme = {
   },
 }
 
-/** Dims the content behind a dialog, and the camera image around the viewfinder. */
-export const SCRIM_COLOR = `${palette.ink950}d9`
+export const scrimColors = {
+  dialog: `${palette.black}99`,
+  /** Dark enough that muted text keeps its contrast over a white camera image. */
+  camera: `${palette.ink950}d9`,
+}
+
+/** A screen's content: full width on a phone, and a centred column on a tablet. */
+export const columnStyle: ViewStyle = {
+  alignSelf: 'center',
+  width: '100%',
+  maxWidth: 560,
+  paddingHorizontal: sizes.screenMargin,
+}
 
 export const textStyles = {
   title: { fontSize: 32, lineHeight: 36, fontWeight: '800', letterSpacing: -1 },

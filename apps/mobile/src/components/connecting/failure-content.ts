@@ -1,9 +1,9 @@
 import type { ComponentType } from 'react'
 import type { SessionFailReason } from '../../stores/session-store'
+import SecretMissingIllustration from '../illustrations/SecretMissingIllustration'
 import AuthRejectedIllustration from './illustrations/AuthRejectedIllustration'
 import LocalNetworkIllustration from './illustrations/LocalNetworkIllustration'
 import NotFoundIllustration from './illustrations/NotFoundIllustration'
-import SecretMissingIllustration from './illustrations/SecretMissingIllustration'
 import VersionIllustration from './illustrations/VersionIllustration'
 import WifiIllustration from './illustrations/WifiIllustration'
 
@@ -18,13 +18,13 @@ interface FailureContent {
   actions: RecoveryAction[]
 }
 
-const RESCAN_STEPS = ['Click Tellpad in the Mac’s menu bar', 'Tap Re-scan and aim at the code']
+const RESCAN_STEPS = ['Click Tellpad in the menu bar', 'Re-scan the code it shows']
 
 export const FAILURE_CONTENT: Record<SessionFailReason, FailureContent> = {
   wifi: {
     Illustration: WifiIllustration,
     title: 'You’re not on Wi-Fi',
-    description: 'Your phone and Mac need the same network.',
+    description: 'Tellpad reaches your Mac over Wi-Fi.',
     steps: ['Turn on Wi-Fi on this phone', 'Join the network your Mac is on', 'Pause any VPN'],
     actions: ['retry', 'rescan'],
   },
@@ -63,8 +63,7 @@ export const FAILURE_CONTENT: Record<SessionFailReason, FailureContent> = {
   secretMissing: {
     Illustration: SecretMissingIllustration,
     title: 'The key is missing',
-    description:
-      'This phone no longer has the key for this Mac. Keys are never restored from a backup.',
+    description: 'This phone has no key for this Mac. Keys never come back from a backup.',
     steps: RESCAN_STEPS,
     actions: ['rescan', 'retry'],
   },

@@ -8,8 +8,8 @@ import Row, { type RowProps } from '../ui/Row'
 import PatternBars from './PatternBars'
 
 const HIGHLIGHT_MOTION: Motion = {
-  animationName: { from: { opacity: 0.18 } },
-  animationDuration: 700,
+  animationName: { '0%, 60%': { opacity: 0.18 } },
+  animationDuration: 1_000,
   animationTimingFunction: 'ease-in',
 }
 

@@ -9,7 +9,7 @@ import PatternRow from './PatternRow'
 const VERDICTS = [
   { level: 'false', title: 'False', description: 'Two strong pulses' },
   { level: 'uncertain', title: 'Hard to verify', description: 'One weak pulse' },
-  { level: 'true', title: 'Correct', description: 'A soft tick, if turned on' },
+  { level: 'true', title: 'Correct', description: 'An optional soft tick' },
 ] as const
 
 export default function VerdictPatterns(): ReactElement {

@@ -1,10 +1,10 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import type { ReactElement } from 'react'
 import { usePairedMacs } from '../../contexts/app-context'
 import { useAppNavigation } from '../../navigation/routes'
 import Card from '../ui/Card'
 import Section from '../ui/Section'
 import DeletableRow from './DeletableRow'
+import MacBadge from './MacBadge'
 import MacRow from './MacRow'
 
 export default function MacList(): ReactElement {
@@ -12,7 +12,7 @@ export default function MacList(): ReactElement {
   const { macs, unreadableIds, deleteMac } = usePairedMacs((state) => state)
 
   return (
-    <Section footnote="Tap a Mac to connect. Swipe left to delete it.">
+    <Section footnote="Tap to connect. Swipe left to delete.">
       <Card>
         {macs.map((mac) => (
           <MacRow key={mac.id} mac={mac} />
@@ -20,9 +20,9 @@ export default function MacList(): ReactElement {
         {unreadableIds.map((macId) => (
           <DeletableRow
             key={macId}
-            icon={CircleAlert}
+            leading={<MacBadge status="unreadable" />}
             title="Unknown Mac"
-            description="Can’t be read. Tap to re-scan."
+            description="Unreadable. Tap to re-scan."
             descriptionColor="red"
             onPress={() => navigation.navigate('Scan')}
             onDelete={() => void deleteMac(macId)}

@@ -1,12 +1,11 @@
 import { formatDistanceToNow } from 'date-fns/formatDistanceToNow'
-import Laptop from 'lucide-react-native/icons/laptop'
-import LaptopMinimalCheck from 'lucide-react-native/icons/laptop-minimal-check'
 import { useState, type ReactElement } from 'react'
 import { usePairedMacs, useSession } from '../../contexts/app-context'
 import { useAppNavigation } from '../../navigation/routes'
 import type { PairedMac } from '../../services/storage/pairing-storage'
 import DeletableRow from './DeletableRow'
 import DeleteDialog from './DeleteDialog'
+import MacBadge from './MacBadge'
 
 function describeLastConnection({ lastConnectedAt }: PairedMac): string {
   if (lastConnectedAt === null) return 'Never connected'
@@ -30,7 +29,7 @@ export default function MacRow({ mac }: { mac: PairedMac }): ReactElement {
   return (
     <>
       <DeletableRow
-        icon={isConnected ? LaptopMinimalCheck : Laptop}
+        leading={<MacBadge status={isConnected ? 'connected' : 'paired'} />}
         title={mac.name}
         description={isConnected ? 'Connected now' : describeLastConnection(mac)}
         descriptionColor={isConnected ? 'green' : 'textMuted'}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import PairButton from '../scan/PairButton'
 import BackBar from '../ui/BackBar'
+import Instructions from '../ui/Instructions'
 import ScreenHeading from '../ui/ScreenHeading'
 import ScreenLayout from '../ui/ScreenLayout'
 import NoMacsIllustration from './NoMacsIllustration'
@@ -16,9 +17,10 @@ export default function NoMacs(): ReactElement {
       <ScreenHeading
         overline="Paired Macs"
         title="No Mac paired"
-        description="Click Tellpad in your Mac’s menu bar and scan the code. You only do it once."
+        description="Pair once, and it connects by itself."
       />
       <PairingsNotice />
+      <Instructions steps={['Click Tellpad in the menu bar', 'Scan the code it shows']} />
     </ScreenLayout>
   )
 }

@@ -6,7 +6,7 @@ import Notice, { type NoticeText } from '../ui/Notice'
 const NOTICES: Record<PairingsProblem, NoticeText> = {
   loadFailed: {
     title: 'Couldn’t read a saved Mac',
-    message: 'Update Tellpad, or scan that Mac’s code again.',
+    message: 'Update Tellpad, or pair it again.',
   },
   saveFailed: {
     title: 'Couldn’t save this connection',

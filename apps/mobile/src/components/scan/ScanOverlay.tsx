@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import type { CodeError } from '../../hooks/useCodePairing'
 import { useLayout } from '../../hooks/useLayout'
 import { useSafeAreaPadding } from '../../hooks/useSafeAreaPadding'
-import { darkTheme, SCRIM_COLOR, sizes, spacing, ThemeContext } from '../../theme'
+import { columnStyle, darkTheme, scrimColors, spacing, ThemeContext } from '../../theme'
 import AppText from '../ui/AppText'
 import BackBar from '../ui/BackBar'
 import Icon from '../ui/Icon'
@@ -25,11 +25,11 @@ const LIVE_HEADING = {
 const CODE_ERROR_NOTICES: Record<CodeError, NoticeText> = {
   invalid: {
     title: 'That isn’t a Tellpad code',
-    message: 'Still scanning. Aim at your Mac’s code.',
+    message: 'Aim at the code on your Mac.',
   },
   newerVersion: {
     title: 'That code is too new',
-    message: 'Update Tellpad on this phone to use it.',
+    message: 'Update Tellpad on this phone.',
   },
 }
 
@@ -68,7 +68,7 @@ export default function ScanOverlay({ isAsking, codeError, children }: Props): R
                 <Notice {...CODE_ERROR_NOTICES[codeError]} />
               ) : (
                 <AppText variant="caption" color="textMuted" style={styles.footnote}>
-                  The camera only reads the code. Nothing is saved.
+                  {'The camera only reads the code.\nNothing is saved.'}
                 </AppText>
               )}
             </View>
@@ -83,9 +83,9 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: darkTheme.colors.background },
   panels: { flexGrow: 1 },
   row: { flexDirection: 'row' },
-  panel: { flexGrow: 1, backgroundColor: SCRIM_COLOR },
+  panel: { flexGrow: 1, backgroundColor: scrimColors.camera },
   landscapePanel: { flexBasis: 0 },
-  text: { paddingHorizontal: sizes.screenMargin, paddingVertical: spacing[3] },
+  text: { ...columnStyle, paddingVertical: spacing[3] },
   // Tall enough for a notice, so that the viewfinder does not move when one appears.
   footer: { flexGrow: 1, justifyContent: 'center', minHeight: 136 },
   footnote: { textAlign: 'center' },

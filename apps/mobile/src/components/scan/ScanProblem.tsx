@@ -2,9 +2,9 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import Settings from 'lucide-react-native/icons/settings'
 import type { ReactElement } from 'react'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
-import SecretMissingIllustration from '../connecting/illustrations/SecretMissingIllustration'
 import CrossFigure from '../illustrations/CrossFigure'
 import PadlockFigure from '../illustrations/PadlockFigure'
+import SecretMissingIllustration from '../illustrations/SecretMissingIllustration'
 import BackBar from '../ui/BackBar'
 import Button from '../ui/Button'
 import Instructions from '../ui/Instructions'
@@ -21,7 +21,7 @@ const PROBLEM_CONTENT = {
     ),
     title: 'Camera access is off',
     description: 'Tellpad only uses the camera to read the code on your Mac. Nothing is saved.',
-    steps: ['Open Tellpad in Settings', 'Allow the camera, then come back'],
+    steps: ['Open Tellpad in Settings', 'Allow the camera and return'],
     button: { label: 'Open Settings', icon: Settings },
   },
   unavailable: {
@@ -32,7 +32,7 @@ const PROBLEM_CONTENT = {
     ),
     title: 'No camera available',
     description: 'Pairing needs a working camera to read the code on your Mac.',
-    steps: ['Close other apps using the camera', 'Check the camera isn’t restricted'],
+    steps: ['Close other camera apps', 'Check it isn’t restricted'],
     button: { label: 'Try again', icon: RotateCw },
   },
   saveFailed: {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useLayout } from '../../hooks/useLayout'
-import { SCRIM_COLOR } from '../../theme'
+import { scrimColors } from '../../theme'
 import CornerBrackets from '../ui/CornerBrackets'
 
 /** The frame's side, as a fraction of the window's longer side. */
@@ -27,6 +27,6 @@ export default function Viewfinder({ children }: { children: ReactNode }): React
 
 const styles = StyleSheet.create({
   horizontalBand: { flexDirection: 'row' },
-  scrim: { flex: 1, backgroundColor: SCRIM_COLOR },
+  scrim: { flex: 1, backgroundColor: scrimColors.camera },
   frame: { alignItems: 'center', justifyContent: 'center' },
 })

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react'
 import { useSession, useSettings } from '../../contexts/app-context'
 import { useAppNavigation } from '../../navigation/routes'
 import Card from '../ui/Card'
+import Icon from '../ui/Icon'
 import LinkRow from '../ui/LinkRow'
-import Section from '../ui/Section'
 
 export default function HelpLinks(): ReactElement {
   const navigation = useAppNavigation()
@@ -18,21 +18,19 @@ export default function HelpLinks(): ReactElement {
   }
 
   return (
-    <Section title="Learn">
-      <Card>
-        <LinkRow
-          icon={Vibrate}
-          title="Try haptics"
-          description="Feel all five vibrations"
-          onPress={() => navigation.navigate('HapticPreview')}
-        />
-        <LinkRow
-          icon={Pointer}
-          title="Trackpad introduction"
-          description={isTrackpadOpen ? 'The zones and the menu' : 'Shows once you’re connected'}
-          onPress={openIntroduction}
-        />
-      </Card>
-    </Section>
+    <Card>
+      <LinkRow
+        leading={<Icon glyph={Vibrate} />}
+        title="Try haptics"
+
+        onPress={() => navigation.navigate('HapticPreview')}
+      />
+      <LinkRow
+        leading={<Icon glyph={Pointer} />}
+        title="Trackpad introduction"
+        description={isTrackpadOpen ? undefined : 'Shows once you’re connected'}
+        onPress={openIntroduction}
+      />
+    </Card>
   )
 }

@@ -6,7 +6,7 @@ import Notice, { type NoticeText } from '../ui/Notice'
 const NOTICES: Record<SettingsProblem, NoticeText> = {
   loadFailed: {
     title: 'Couldn’t read your settings',
-    message: 'These are the defaults. Change any of them to save new ones.',
+    message: 'These are the defaults, with fact alerts off. Change one to save them.',
   },
   saveFailed: {
     title: 'Couldn’t save your settings',

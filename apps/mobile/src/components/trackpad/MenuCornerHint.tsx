@@ -27,7 +27,7 @@ export default function MenuCornerHint(): ReactElement {
           </G>
         ))}
       </Svg>
-      <AppText variant="smallLabel" maxFontSizeMultiplier={1.15} style={styles.text}>
+      <AppText variant="smallLabel" style={styles.text}>
         {'Hold two fingers\nhere for the menu'}
       </AppText>
     </View>
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing[3],
     marginTop: spacing[3],
-    marginLeft: spacing[3],
+    marginLeft: sizes.screenMargin,
   },
   text: { textAlign: 'center' },
 })

@@ -34,8 +34,16 @@ export default function TrackpadMenu({ macName, onClose }: Props): ReactElement 
           {macName}
         </AppText>
         <Card>
-          <LinkRow icon={Settings} title="Settings" onPress={() => openScreen('Settings')} />
-          <LinkRow icon={Laptop} title="Paired Macs" onPress={() => openScreen('PairedMacs')} />
+          <LinkRow
+            leading={<Icon glyph={Settings} />}
+            title="Settings"
+            onPress={() => openScreen('Settings')}
+          />
+          <LinkRow
+            leading={<Icon glyph={Laptop} />}
+            title="Paired Macs"
+            onPress={() => openScreen('PairedMacs')}
+          />
           <Row
             leading={<Icon glyph={Unplug} color="red" />}
             title="Disconnect"

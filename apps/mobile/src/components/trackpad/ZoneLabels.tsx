@@ -10,8 +10,7 @@ import Icon from '../ui/Icon'
 import MenuCornerHint from './MenuCornerHint'
 
 const SCROLL_LABEL_LENGTH_PT = 100
-/** The zones have fixed sizes, which limits the size of their labels. */
-const LABEL_PROPS = { variant: 'overline', color: 'textMuted', maxFontSizeMultiplier: 1.3 } as const
+const LABEL_PROPS = { variant: 'overline', color: 'textMuted' } as const
 
 export default function ZoneLabels(): ReactElement {
   const { scrollStripLeft, buttonStripTop, menuCorner } = useZoneLayout()

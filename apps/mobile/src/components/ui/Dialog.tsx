@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaPadding } from '../../hooks/useSafeAreaPadding'
-import { radii, SCRIM_COLOR, sizes, spacing, useTheme } from '../../theme'
+import { radii, scrimColors, sizes, spacing, useTheme } from '../../theme'
 
 const MAX_WIDTH_PT = 380
 
@@ -47,11 +47,11 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: SCRIM_COLOR,
+    backgroundColor: scrimColors.dialog,
   },
   panel: {
     flexGrow: 0,
-    width: '90%',
+    width: '88%',
     maxWidth: MAX_WIDTH_PT,
     marginVertical: spacing[3],
     borderWidth: sizes.borderWidth,

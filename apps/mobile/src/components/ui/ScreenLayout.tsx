@@ -2,19 +2,19 @@ import type { ReactElement, ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useLayout } from '../../hooks/useLayout'
 import { useSafeAreaPadding } from '../../hooks/useSafeAreaPadding'
-import { sizes, spacing, useTheme } from '../../theme'
+import { columnStyle, sizes, spacing, useTheme } from '../../theme'
 import ButtonGroup from './ButtonGroup'
 import ScreenStatusBar from './ScreenStatusBar'
 
-const MAX_COLUMN_WIDTH_PT = 560
-const MAX_TABLET_BODY_HEIGHT_PT = 880
+/** On a tablet, this keeps an illustration, its text and its buttons together. */
+const MAX_ILLUSTRATED_HEIGHT_PT = 860
 
 interface Props {
-  topBar?: ReactNode
+  topBar?: ReactElement
   /** Above the content in portrait, and beside it in landscape. */
-  illustration?: ReactNode
-  /** Fixed at the bottom. With large text they scroll, to leave room for the content. */
-  buttons?: ReactNode
+  illustration?: ReactElement
+  /** Fixed at the bottom. They scroll with the content if there is too little room for both. */
+  buttons?: ReactElement | ReactElement[]
   children: ReactNode
 }
 
@@ -26,35 +26,35 @@ export default function ScreenLayout({
 }: Props): ReactElement {
   const { colors } = useTheme()
   const { isLandscape, isCompact, hasLargeText } = useLayout()
-  const safeAreaPadding = useSafeAreaPadding()
-  const hasIllustration = Boolean(illustration)
-  const isSplit = isLandscape && hasIllustration
+  const { paddingBottom, ...topAndSidePadding } = useSafeAreaPadding()
+  const hasFixedButtons = buttons !== undefined && !hasLargeText && !isLandscape
   const buttonGroup = buttons && <ButtonGroup>{buttons}</ButtonGroup>
+  const bottomEdge = { paddingBottom: paddingBottom + spacing[3] }
 
   return (
-    <View style={[styles.fill, safeAreaPadding, { backgroundColor: colors.background }]}>
+    <View style={[styles.fill, topAndSidePadding, { backgroundColor: colors.background }]}>
       <ScreenStatusBar />
       {topBar}
-      <View style={[styles.body, hasIllustration && styles.centeredBody]}>
-        {isSplit && <View style={styles.sideIllustration}>{illustration}</View>}
+      <View style={[styles.body, illustration && styles.illustratedBody]}>
+        {illustration && isLandscape && <View style={styles.sideIllustration}>{illustration}</View>}
         <View style={styles.fill}>
           <ScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={[
-              styles.column,
-              styles.content,
-              isCompact && styles.compactContent,
-              isSplit && styles.splitContent,
+              columnStyle,
+              isCompact ? styles.compactContent : styles.content,
+              illustration && styles.illustratedContent,
+              !hasFixedButtons && bottomEdge,
             ]}
           >
-            {hasIllustration && !isSplit && (
+            {illustration && !isLandscape && (
               <View style={styles.topIllustration}>{illustration}</View>
             )}
             {children}
-            {hasLargeText && buttonGroup}
+            {!hasFixedButtons && buttonGroup}
           </ScrollView>
-          {buttonGroup && !hasLargeText && (
-            <View style={[styles.column, styles.footer]}>{buttonGroup}</View>
+          {hasFixedButtons && (
+            <View style={[columnStyle, styles.footer, bottomEdge]}>{buttonGroup}</View>
           )}
         </View>
       </View>
@@ -65,17 +65,11 @@ export default function ScreenLayout({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   body: { flex: 1, flexDirection: 'row' },
-  centeredBody: { maxHeight: MAX_TABLET_BODY_HEIGHT_PT, marginVertical: 'auto' },
-  sideIllustration: { width: '44%', marginLeft: sizes.screenMargin, marginVertical: spacing[4] },
-  topIllustration: { flexGrow: 1, minHeight: 112 },
-  column: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_COLUMN_WIDTH_PT,
-    paddingHorizontal: sizes.screenMargin,
-  },
-  content: { flexGrow: 1, gap: spacing[5], paddingVertical: spacing[3] },
-  compactContent: { gap: spacing[3], paddingVertical: spacing[2] },
-  splitContent: { justifyContent: 'center' },
-  footer: { paddingTop: spacing[2], paddingBottom: spacing[3] },
+  illustratedBody: { maxHeight: MAX_ILLUSTRATED_HEIGHT_PT, marginVertical: 'auto' },
+  sideIllustration: { width: '42%', margin: sizes.screenMargin, marginRight: spacing[2] },
+  topIllustration: { flexGrow: 1, minHeight: 104, maxHeight: 340 },
+  content: { flexGrow: 1, gap: spacing[5], paddingTop: spacing[3], paddingBottom: spacing[4] },
+  compactContent: { flexGrow: 1, gap: spacing[3], paddingVertical: spacing[2] },
+  illustratedContent: { justifyContent: 'center' },
+  footer: { paddingTop: spacing[2] },
 })

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
-import { useLayout } from '../../hooks/useLayout'
 import { radii, sizes, spacing, useTheme } from '../../theme'
 import AppText from './AppText'
 
@@ -18,13 +17,12 @@ export default function SegmentedControl<Value extends string>({
   onSelect,
 }: Props<Value>): ReactElement {
   const { colors } = useTheme()
-  const { hasLargeText } = useLayout()
 
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, !hasLargeText && styles.row, { backgroundColor: colors.inset }]}
+      style={[styles.track, { backgroundColor: colors.inset }]}
     >
       {options.map((option) => {
         const isSelected = option.value === selectedValue
@@ -36,6 +34,7 @@ export default function SegmentedControl<Value extends string>({
             onPress={() => onSelect(option.value)}
             style={({ pressed }) => [
               styles.segment,
+              { borderColor: colors.inset },
               isSelected && { backgroundColor: colors.text },
               pressed && styles.pressed,
             ]}
@@ -51,16 +50,18 @@ export default function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: radii.control },
-  row: { flexDirection: 'row' },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.control },
   segment: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: sizes.minTouchTarget,
     minHeight: sizes.minTouchTarget,
-    padding: spacing[1],
+    padding: spacing[2],
+    // Insets the selection within the track without shrinking the touch target.
+    borderWidth: sizes.borderWidth,
     borderRadius: radii.control,
   },
+
   pressed: { opacity: 0.6 },
 })

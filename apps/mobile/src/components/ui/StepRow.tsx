@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check'
 import type { ReactElement } from 'react'
-import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useLayout } from '../../hooks/useLayout'
 import { spacing, useTheme, type ColorName } from '../../theme'
 import AppText from './AppText'
@@ -25,6 +25,8 @@ export default function StepRow({ number, text, status }: Props): ReactElement {
   const { colors } = useTheme()
   const { isCompact } = useLayout()
   const colorNames = STATUS_COLORS[status]
+  const size = MARKER_SIZE_PT * useWindowDimensions().fontScale
+  const markerShape = { width: size, height: size, borderRadius: size / 2 }
 
   return (
     <View
@@ -32,11 +34,11 @@ export default function StepRow({ number, text, status }: Props): ReactElement {
       aria-busy={status === 'running'}
       style={[styles.row, isCompact && styles.compactRow]}
     >
-      <View style={[styles.marker, { backgroundColor: colors[colorNames.marker] }]}>
+      <View style={[styles.marker, markerShape, { backgroundColor: colors[colorNames.marker] }]}>
         {status === 'done' ? (
           <Icon glyph={Check} size={18} color={colorNames.number} />
         ) : (
-          <AppText variant="smallLabel" color={colorNames.number} allowFontScaling={false}>
+          <AppText variant="smallLabel" color={colorNames.number}>
             {number}
           </AppText>
         )}
@@ -56,12 +58,6 @@ export default function StepRow({ number, text, status }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing[3], padding: spacing[4] },
   compactRow: { paddingHorizontal: spacing[3], paddingVertical: spacing[2] },
-  marker: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: MARKER_SIZE_PT,
-    height: MARKER_SIZE_PT,
-    borderRadius: MARKER_SIZE_PT / 2,
-  },
+  marker: { alignItems: 'center', justifyContent: 'center' },
   text: { flex: 1 },
 })

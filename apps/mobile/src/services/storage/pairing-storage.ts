@@ -27,7 +27,7 @@ const pairedMacSchema = z.object({
 
 export type PairedMac = z.infer<typeof pairedMacSchema>
 
-export interface StoredPairings {
+interface StoredPairings {
   macs: PairedMac[]
   /** The ids of the Macs whose records are damaged or come from a later version. */
   unreadableIds: string[]

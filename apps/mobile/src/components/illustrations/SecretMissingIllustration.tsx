@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { Circle, Path } from 'react-native-svg'
-import { useTheme } from '../../../theme'
-import CodeFigure from '../../illustrations/CodeFigure'
-import CrossFigure from '../../illustrations/CrossFigure'
-import DottedPath from '../../illustrations/DottedPath'
-import IllustrationLayer from '../../illustrations/IllustrationLayer'
-import LaptopFigure from '../../illustrations/LaptopFigure'
+import { useTheme } from '../../theme'
+import CodeFigure from './CodeFigure'
+import CrossFigure from './CrossFigure'
+import DottedPath from './DottedPath'
+import IllustrationLayer from './IllustrationLayer'
+import LaptopFigure from './LaptopFigure'
 
 /** The outline of a key, and the code that replaces it. */
 export default function SecretMissingIllustration(): ReactElement {

@@ -1,0 +1,79 @@
+import { join } from 'node:path'
+import { fileURLToPath } from 'node:url'
+import type { Browser, Page } from 'playwright-core'
+import { launchChromium } from '../../browser/chromium'
+import { startViteServer } from '../../browser/vite-server'
+import type { CaptureScreenshots } from '../types'
+import { DEVICES, type Device } from './devices'
+import { PhoneDriver } from './phone-driver'
+import { SCENES, type Scene } from './scenes'
+
+const PAGE_DIRECTORY = fileURLToPath(new URL('.', import.meta.url))
+const COLOR_SCHEMES = ['light', 'dark'] as const
+/** The first load waits for Vite to bundle the dependencies. */
+const LOAD_TIMEOUT_MS = 180_000
+/** The Welcome shapes have entered by now, and a played pattern is still highlighted. */
+const ANIMATION_TIME_MS = 700
+
+async function openPage(browser: Browser, url: string, device: Device): Promise<Page> {
+  const page = await browser.newPage({
+    viewport: device.viewport,
+    deviceScaleFactor: 2,
+    hasTouch: true,
+  })
+  page.on('pageerror', (error) => console.error(error))
+  page.on('console', (message) => {
+    if (['warning', 'error'].includes(message.type())) console.error(message.text())
+  })
+  const session = await page.context().newCDPSession(page)
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets })
+  await page.goto(url, { timeout: LOAD_TIMEOUT_MS })
+  if (device.fontScale) {
+    await page.evaluate(
+      (fontScale) => window.phonePage.emulateFontScale(fontScale),
+      device.fontScale,
+    )
+  }
+  return page
+}
+
+async function captureScene(page: Page, scene: Scene, pathPrefix: string): Promise<void> {
+  const services = await page.evaluateHandle(
+    (macs) => window.phonePage.createServices(macs),
+    scene.macs ?? [],
+  )
+  const phone = new PhoneDriver(page, services)
+  for (const runStep of scene.steps) await runStep(phone)
+
+  await page.evaluate((timeMs) => window.phonePage.pauseAnimations(timeMs), ANIMATION_TIME_MS)
+  for (const colorScheme of COLOR_SCHEMES) {
+    await page.emulateMedia({ colorScheme })
+    await page.evaluate(() => window.phonePage.waitForRender())
+    await page.screenshot({ path: `${pathPrefix}-${colorScheme}.png` })
+  }
+}
+
+export const captureScreenshots: CaptureScreenshots = async (outputDirectory, nameFilter) => {
+  const server = await startViteServer(PAGE_DIRECTORY)
+  const url = server.resolvedUrls?.local[0]
+  const browser = await launchChromium()
+  try {
+    if (!url) throw new Error('The Vite server has no local URL')
+    for (const device of DEVICES) {
+      const scenes = Object.entries(SCENES).filter(
+        ([name]) =>
+          `${name}-${device.name}`.includes(nameFilter) &&
+          (device.scenePattern?.test(name) ?? true),
+      )
+      if (scenes.length === 0) continue
+      const page = await openPage(browser, url, device)
+      for (const [name, scene] of scenes) {
+        await captureScene(page, scene, join(outputDirectory, `${name}-${device.name}`))
+      }
+      await page.close()
+    }
+  } finally {
+    await browser.close()
+    await server.close()
+  }
+}

@@ -1,0 +1,164 @@
+import { formatPairingCode } from '@tellpad/shared/protocol'
+import type { FailReason } from '../../../apps/mobile/src/services/link/types'
+import { createSamplePayload, type SampleMac } from '../../fakes/paired-mac'
+import type { FakePhoneServices } from '../../fakes/phone-services'
+import type { PhoneDriver } from './phone-driver'
+
+type Step = (phone: PhoneDriver) => Promise<unknown>
+
+export interface Scene {
+  macs?: SampleMac[]
+  steps: Step[]
+}
+
+const STUDIO = { name: 'Studio MacBook Air', connectedDaysAgo: 1 }
+const LIVING_ROOM = { id: 'living-room', name: 'Living room Mac mini', connectedDaysAgo: 3 }
+const OFFICE = { id: 'office', name: 'Office iMac' }
+const LONG_NAME = {
+  id: 'long-name',
+  name: 'Third-floor editing suite MacBook Pro (16-inch, shared loaner 2)',
+  connectedDaysAgo: 62,
+}
+const ALL_MACS = [STUDIO, LIVING_ROOM, OFFICE, LONG_NAME]
+
+const launchApp: Step = (phone) => phone.launchApp()
+const acceptConnection: Step = (phone) => phone.acceptConnection()
+const pressButton =
+  (name: string): Step =>
+  (phone) =>
+    phone.pressButton(name)
+const scanText =
+  (text: string): Step =>
+  (phone) =>
+    phone.scanText(text)
+const swipeLeft =
+  (text: string): Step =>
+  (phone) =>
+    phone.swipeLeft(text)
+const failLink =
+  (failReason: FailReason): Step =>
+  (phone) =>
+    phone.setLinkState({ state: 'failed', failReason })
+/** `change` runs in the page, so it can use nothing but its parameter. */
+const changeFakes =
+  (change: (services: FakePhoneServices) => unknown): Step =>
+  (phone) =>
+    phone.services.evaluate(change)
+
+const openScan = [launchApp, pressButton('Pair with Mac')]
+const openSettings = [launchApp, pressButton('Settings')]
+const openTrackpad = [launchApp, acceptConnection, pressButton('Got it')]
+const openMenu: Step[] = [...openTrackpad, (phone) => phone.holdMenuCorner()]
+const openPairedMacs = [launchApp, pressButton('Paired Macs')]
+const deleteStudio = [swipeLeft(STUDIO.name), pressButton(`Delete ${STUDIO.name}`)]
+
+const createUnpairedScene = (...steps: Step[]): Scene => ({ steps })
+const createPairedScene = (...steps: Step[]): Scene => ({ macs: [STUDIO], steps })
+
+export const SCENES: Record<string, Scene> = {
+  'welcome-first-run': createUnpairedScene(launchApp),
+  'welcome-after-delete': createPairedScene(
+    ...openPairedMacs,
+    ...deleteStudio,
+    pressButton('Back'),
+  ),
+  'welcome-unreadable-record': createUnpairedScene(
+    changeFakes((fakes) => fakes.keyValueStorage.setString('mac/damaged', '{')),
+    launchApp,
+  ),
+
+  'scan-asking': createUnpairedScene(
+    changeFakes((fakes) => fakes.camera.setPermission('prompting')),
+    ...openScan,
+  ),
+  'scan-live': createUnpairedScene(...openScan),
+  'scan-invalid': createUnpairedScene(...openScan, scanText('https://example.org')),
+  'scan-newer-version': createUnpairedScene(...openScan, scanText('{"v":2,"id":"a","secret":"b"}')),
+  'scan-denied': createUnpairedScene(
+    changeFakes((fakes) => fakes.camera.setPermission('denied')),
+    ...openScan,
+  ),
+  'scan-no-camera': createUnpairedScene(
+    changeFakes((fakes) => fakes.camera.setAvailable(false)),
+    ...openScan,
+  ),
+  'scan-save-failed': createUnpairedScene(
+    changeFakes((fakes) => fakes.secretStorage.failingMethods.add('writeSecret')),
+    ...openScan,
+    scanText(formatPairingCode(createSamplePayload())),
+  ),
+
+  'connecting-finding': createPairedScene(launchApp),
+  'connecting-handshaking': createPairedScene(launchApp, (phone) =>
+    phone.setLinkState({ state: 'handshaking' }),
+  ),
+  'connecting-cancelled': createPairedScene(launchApp, pressButton('Cancel')),
+  'connecting-wifi': createPairedScene(launchApp, failLink('wifi')),
+  'connecting-not-found': createPairedScene(launchApp, failLink('notFound')),
+  'connecting-auth-rejected': createPairedScene(launchApp, failLink('authRejected')),
+  'connecting-network-denied': createPairedScene(launchApp, failLink('localNetworkDenied')),
+  'connecting-version-mismatch': createPairedScene(launchApp, failLink('versionMismatch')),
+  'connecting-secret-missing': createPairedScene(
+    changeFakes((fakes) => fakes.secretStorage.secrets.clear()),
+    launchApp,
+  ),
+  'connecting-long-name': { macs: [LONG_NAME], steps: [launchApp, failLink('notFound')] },
+
+  'trackpad-introduction': createPairedScene(launchApp, acceptConnection),
+  'trackpad-green': createPairedScene(...openTrackpad),
+  'trackpad-amber': createPairedScene(...openTrackpad, (phone) =>
+    phone.setLinkState({ state: 'reconnecting' }),
+  ),
+  'trackpad-red': createPairedScene(...openTrackpad, failLink('notFound')),
+  'trackpad-no-guides': createPairedScene(
+    ...openSettings,
+    (phone) => phone.page.getByRole('switch', { name: 'Zone guides' }).click(),
+    pressButton('Back'),
+    acceptConnection,
+    pressButton('Got it'),
+  ),
+  'trackpad-accessibility': createPairedScene(
+    ...openTrackpad,
+    changeFakes((fakes) => fakes.macLink.emitMessage({ t: 'status', accessibility: false })),
+  ),
+  'trackpad-menu': createPairedScene(...openMenu),
+
+  settings: createPairedScene(...openSettings, acceptConnection),
+  'settings-save-failed': createPairedScene(
+    ...openSettings,
+    changeFakes((fakes) => fakes.keyValueStorage.failingMethods.add('setString')),
+    (phone) => phone.page.getByRole('radio', { name: 'Strong' }).click(),
+  ),
+
+  'paired-macs-list': { macs: ALL_MACS, steps: [...openPairedMacs, acceptConnection] },
+  'paired-macs-swipe': {
+    macs: ALL_MACS,
+    steps: [...openPairedMacs, acceptConnection, swipeLeft(LIVING_ROOM.name)],
+  },
+  'paired-macs-confirm': {
+    macs: ALL_MACS,
+    steps: [...openPairedMacs, acceptConnection, ...deleteStudio],
+  },
+  'paired-macs-delete-failed': createPairedScene(
+    changeFakes((fakes) => fakes.secretStorage.failingMethods.add('deleteSecret')),
+    ...openPairedMacs,
+    ...deleteStudio,
+  ),
+  'paired-macs-unreadable-record': createPairedScene(
+    changeFakes((fakes) => fakes.keyValueStorage.setString('mac/damaged', '{')),
+    ...openPairedMacs,
+  ),
+  'paired-macs-empty': createPairedScene(...openPairedMacs, ...deleteStudio),
+
+  'haptic-preview': createUnpairedScene(launchApp, pressButton('Try haptics')),
+  'haptic-preview-playing': createUnpairedScene(
+    launchApp,
+    pressButton('Try haptics'),
+    pressButton('False'),
+  ),
+  'haptic-preview-click-off': createPairedScene(
+    ...openSettings,
+    (phone) => phone.page.getByRole('radio', { name: 'Off' }).click(),
+    pressButton('Try haptics'),
+  ),
+}

@@ -12,10 +12,13 @@ import {
 } from 'playwright-core'
 import { ALL_SITES_PATTERN, createSitePattern } from '../../apps/extension/src/sites/site-policy'
 import { getChromiumOptions } from '../browser/chromium'
+import { waitUntil } from '../wait-until'
+import { evaluateInContentScript } from './content-script-driver'
 import { allowHostPermission, openPopup, setPopupSwitch } from './popup-driver'
 import { overwriteSettings } from './worker-driver'
 
 const EXTENSION_DIRECTORY = fileURLToPath(new URL('../../apps/extension', import.meta.url))
+const IS_RUNNING_EXPRESSION = 'window.contentScriptLifetime?.aborted === false'
 
 export interface ExtensionBrowser {
   context: BrowserContext
@@ -79,9 +82,10 @@ export async function launchExtensionBrowser({
   return {
     context,
     openPopup: (page) => openPopup(page, extensionId),
-    setSiteEnabled(page, isOn) {
+    async setSiteEnabled(page, isOn) {
       const { hostname } = new URL(page.url())
-      return setSwitch(page, hostname, createSitePattern(hostname), isOn)
+      await setSwitch(page, hostname, createSitePattern(hostname), isOn)
+      if (isOn) await waitUntil(() => evaluateInContentScript(page, IS_RUNNING_EXPRESSION))
     },
     setAllSitesEnabled: (page, isOn) => setSwitch(page, 'All sites', ALL_SITES_PATTERN, isOn),
     overwriteSettings: (changes) => overwriteSettings(context, extensionId, changes),

@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core'
 import type { Point, Rect } from '../../apps/extension/src/content/geometry'
 import { waitUntil } from '../wait-until'
 
-export interface OverlaySnapshot {
+interface OverlaySnapshot {
   text: string
   rect: Rect
   /** The close button, then the links. */

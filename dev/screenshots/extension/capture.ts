@@ -7,6 +7,7 @@ import { cardScenarios } from './card-scenarios'
 import { popupScenarios } from './popup-scenarios'
 
 const VIEWPORT = { width: 640, height: 540 }
+const NO_SITES = { isAllSitesOn: false, enabledHostnames: [], disabledHostnames: [] }
 
 export const captureScreenshots: CaptureScreenshots = async (outputDirectory, nameFilter) => {
   const mac = await startFakeMacServer()
@@ -20,7 +21,7 @@ export const captureScreenshots: CaptureScreenshots = async (outputDirectory, na
   try {
     for (const [name, runScenario] of Object.entries({ ...cardScenarios, ...popupScenarios })) {
       if (!name.includes(nameFilter)) continue
-      await browser.overwriteSettings({ version: 1, isDenied: false })
+      await browser.overwriteSettings({ version: 1, isDenied: false, siteChoices: NO_SITES })
       mac.setGreeting(READY_STATUS)
       const page = await browser.context.newPage()
       const capturedPage = await runScenario({ browser, mac, pageServer, page })

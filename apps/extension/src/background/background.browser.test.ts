@@ -1,3 +1,4 @@
+import { evaluateInContentScript } from '../../../../dev/extension/content-script-driver'
 import { READY_STATUS } from '../../../../dev/extension/fake-mac-server'
 import { moveCursorToText } from '../../../../dev/extension/page-inspector'
 import { stopWorker } from '../../../../dev/extension/worker-driver'
@@ -96,16 +97,10 @@ describe('the connection', () => {
 
   test('has a token that a content script cannot read', async () => {
     await openPage(ARTICLE_HTML)
-    const session = await harness.browser.context.newCDPSession(harness.page)
-    const contexts = []
-    session.on('Runtime.executionContextCreated', ({ context }) => contexts.push(context))
-    await session.send('Runtime.enable')
-    const { result } = await session.send('Runtime.evaluate', {
-      contextId: contexts.find(({ name }) => name === 'Tellpad').id,
-      expression: 'chrome.storage.local.get()',
-      awaitPromise: true,
-    })
-    expect(result.description).toMatch(/Access to storage is not allowed/)
+    await restOnText('Moon')
+    await expect(
+      evaluateInContentScript(harness.page, 'chrome.storage.local.get()'),
+    ).rejects.toThrow('Access to storage is not allowed')
   })
 })
 

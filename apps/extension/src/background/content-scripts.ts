@@ -34,7 +34,11 @@ async function updateTab(
 ): Promise<void> {
   if (tabId === undefined) return
   const isOn = getSiteStatus({ url, isPrivateWindow: incognito }, choices).kind === 'on'
-  const injection = { target: { tabId, allFrames: true }, files: [CONTENT_SCRIPT_FILE] }
+  const injection = {
+    target: { tabId, allFrames: true },
+    files: [CONTENT_SCRIPT_FILE],
+    injectImmediately: true,
+  }
   // Both calls reject for a tab that has closed, and the first for a tab with no content script.
   await Promise.allSettled([
     tabs.sendMessage(tabId, 'siteChoicesChanged'),

@@ -37,8 +37,6 @@ export async function createSiteAccess(
     if (command.isOn && !(await api.permissions.contains(getRequiredPermission(command)))) return
     pendingCommand = null
     await store.updateSettings({ siteChoices: applySiteCommand(choices, command) })
-    if (command.isOn) return
-    await removeUnusedPermissions(api.permissions, store.getSettings().siteChoices)
   }
 
   async function updateChoices(command: SiteCommand | null): Promise<void> {
@@ -46,6 +44,7 @@ export async function createSiteAccess(
     choices = await loadChoices()
     try {
       await syncContentScripts(api, choices)
+      if (command?.isOn === false) await removeUnusedPermissions(api.permissions, choices)
     } finally {
       events.emit('change')
     }

@@ -71,6 +71,13 @@ test.each([
   ['the cursor leaves the window', (page) => page.mouse.move(-10, -10)],
   ['the page scrolls itself', (page) => page.evaluate(() => scrollBy(0, 80))],
   ['the page replaces its text', (page) => page.evaluate(() => document.body.replaceChildren())],
+  [
+    'the window loses focus',
+    (page) =>
+      page.evaluate(() =>
+        document.body.appendChild(document.createElement('iframe')).focus({ preventScroll: true }),
+      ),
+  ],
   ['the tab navigates', (page) => page.goto('about:blank')],
   // Playwright keeps every tab visible, so the browser does not send this event.
   [

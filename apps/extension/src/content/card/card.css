@@ -93,6 +93,10 @@ button {
   overflow-y: auto;
   overscroll-behavior: contain;
   scrollbar-width: thin;
+  /* A shadow shows that there is more to scroll to. The first layer covers it at the end. */
+  background:
+    linear-gradient(var(--card) 0 0) bottom / 100% 24px no-repeat local,
+    linear-gradient(transparent, var(--divider)) bottom / 100% 24px no-repeat;
 }
 
 .quote {

@@ -18,7 +18,7 @@ const MAX_LOOK_AHEAD_NODE_COUNT = 250
 /** The look-ahead skips headings and labels, which have no sentence punctuation. */
 const PROSE = /\p{Sentence_Terminal}(?![\dA-Za-z])|(\S\s*){120}/u
 
-export interface PageBlock {
+interface PageBlock {
   content: TextBlock
   pieces: TextPiece[]
 }

@@ -5,7 +5,7 @@ import { createStore, useStore } from 'zustand'
 import type { CameraService, CodeScannerProps } from '../../apps/mobile/src/services/types'
 
 /** `undetermined` is granted on request. `prompting` leaves a request open until the next change. */
-export type FakeCameraPermission = 'undetermined' | 'prompting' | 'granted' | 'denied'
+type FakeCameraPermission = 'undetermined' | 'prompting' | 'granted' | 'denied'
 
 export interface FakeCamera extends CameraService {
   setPermission(permission: FakeCameraPermission): void

@@ -8,7 +8,6 @@ export interface Device {
 }
 
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20 } }
-const PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } }
 
 /** One or two scenes for each layout. */
 const LAYOUT_SCENES =
@@ -16,8 +15,8 @@ const LAYOUT_SCENES =
 
 export const DEVICES: Device[] = [
   { name: '320x568', ...SMALL_PHONE },
-  { name: '390x844', ...PHONE },
-  { name: 'large-text', ...PHONE, fontScale: 2, scenePattern: LAYOUT_SCENES },
+  { name: '390x844', viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+  { name: 'large-text', ...SMALL_PHONE, fontScale: 2, scenePattern: LAYOUT_SCENES },
   {
     name: 'landscape',
     viewport: { width: 844, height: 390 },

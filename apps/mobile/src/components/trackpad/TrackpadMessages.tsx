@@ -37,7 +37,7 @@ export default function TrackpadMessages({
   }
   if (!isAccessibilityGranted) {
     return (
-      <PadOverlay>
+      <PadOverlay isMenuCornerClear>
         <PadMessage
           icon={ShieldAlert}
           title="Your Mac needs Accessibility permission"

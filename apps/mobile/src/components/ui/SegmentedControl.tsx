@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
+import { useLayout } from '../../hooks/useLayout'
 import { radii, sizes, spacing, useTheme } from '../../theme'
 import AppText from './AppText'
 
@@ -17,6 +18,7 @@ export default function SegmentedControl<Value extends string>({
   onSelect,
 }: Props<Value>): ReactElement {
   const { colors } = useTheme()
+  const { hasLargeText } = useLayout()
 
   return (
     <View
@@ -34,6 +36,7 @@ export default function SegmentedControl<Value extends string>({
             onPress={() => onSelect(option.value)}
             style={({ pressed }) => [
               styles.segment,
+              hasLargeText && styles.halfWidth,
               { borderColor: colors.inset },
               isSelected && { backgroundColor: colors.text },
               pressed && styles.pressed,
@@ -63,5 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
 
+  halfWidth: { minWidth: '49%' },
   pressed: { opacity: 0.6 },
 })

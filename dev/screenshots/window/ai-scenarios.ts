@@ -15,8 +15,9 @@ function createSetupScenario(setup: AiSetup, steps: Step[] = []): Scenario {
 }
 
 function createErrorScenario(lastError: CheckErrorCode): Scenario {
-  if (lastError === 'dailyLimitReached')
+  if (lastError === 'dailyLimitReached') {
     return createAiScenario({ lastError, dailyLimit: 5_000, requestCountToday: 5_000 })
+  }
   const isKeyError = lastError === 'invalidKey' || lastError === 'noCredit'
   return createAiScenario(isKeyError ? { lastError, account: SAMPLE_KEY_ACCOUNT } : { lastError })
 }

@@ -28,8 +28,9 @@ export default function AiSetupView({ factCheck }: { factCheck: FactCheckState }
     setViewName(account.kind === 'none' ? 'home' : 'ai')
   }
 
-  if (setup.status === 'waitingForBrowser')
+  if (setup.status === 'waitingForBrowser') {
     return <SignInWaitView onBack={goBack} onCancel={cancelSetup} />
+  }
 
   return (
     <View

@@ -11,8 +11,9 @@ interface Props {
 
 export default function ModelField({ model, models }: Props): ReactNode {
   const sendCommand = useSendCommand()
-  if (models.length === 0)
+  if (models.length === 0) {
     return <SettingField label="Model" savedText={model} parseText={parseModel} />
+  }
   return (
     <SelectField
       label="Model"

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import type { FactCheckState } from '../../fact-check/types'
 import VerdictArtwork from '../artwork/VerdictArtwork'
+import { formatUsage } from '../format-count'
 import Headline from '../ui/Headline'
-import { formatUsage } from './summarize-ai'
 import styles from './UsageHeadline.module.css'
 
 export default function UsageHeadline({ factCheck }: { factCheck: FactCheckState }): ReactNode {

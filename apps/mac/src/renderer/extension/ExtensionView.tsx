@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react'
 import type { ExtensionStatus } from '../../fact-check/types'
 import WindowArtwork from '../artwork/WindowArtwork'
 import CommandButton from '../commands/CommandButton'
+import { formatConnectedBrowsers } from '../format-count'
 import { useSetViewName } from '../navigation'
 import CardBody from '../ui/CardBody'
 import Headline from '../ui/Headline'
@@ -13,7 +14,6 @@ import View from '../ui/View'
 import ApprovedBrowsersCard from './ApprovedBrowsersCard'
 import { installGuides, type BrowserName } from './install-guides'
 import PortNotice from './PortNotice'
-import { formatConnectedCount } from './summarize-extension'
 
 const BROWSER_OPTIONS = [
   { value: 'Chrome', label: 'Chrome' },
@@ -44,7 +44,7 @@ export default function ExtensionView({ extension }: { extension: ExtensionStatu
         isCompact
         artwork={<WindowArtwork content="article" />}
         eyebrow="Status"
-        title={connectedCount > 0 ? formatConnectedCount(connectedCount) : 'No browser connected'}
+        title={formatConnectedBrowsers(connectedCount)}
       >
         The extension finds the sentence under the cursor and shows its verdict on the page.
       </Headline>

@@ -10,7 +10,7 @@ export default function PortNotice({ port }: { port: number | null }): ReactNode
       <Notice
         tone="error"
         title="Browsers can’t connect"
-        nextStep="Tellpad couldn’t open its port. Allow it in your firewall or security app, then relaunch."
+        nextStep="Allow Tellpad in your firewall or security app, then relaunch."
       >
         <CommandButton variant="link" command={{ type: 'relaunch' }}>
           Relaunch Tellpad

@@ -1,15 +1,15 @@
+import { CircleAlert, CircleCheck, CircleDashed } from 'lucide-react'
 import type { ReactNode } from 'react'
 import type { WindowState } from '../../app/window-state'
-import { summarizeAi } from '../ai/summarize-ai'
-import { summarizeExtension } from '../extension/summarize-extension'
-import { useSetViewName, type ViewName } from '../navigation'
+import { useSetViewName } from '../navigation'
 import Card from '../ui/Card'
 import NavigationRow from '../ui/NavigationRow'
-import StatusIcon, { type SetupSummary } from '../ui/StatusIcon'
+import { listChecklistItems, type ItemStatus } from './checklist-items'
 
-interface ChecklistItem extends SetupSummary {
-  title: string
-  viewName: ViewName
+const statusIcons: Record<ItemStatus, ReactNode> = {
+  done: <CircleCheck color="var(--green)" />,
+  pending: <CircleDashed />,
+  failed: <CircleAlert color="var(--red)" />,
 }
 
 export default function SetupChecklist({ state }: { state: WindowState }): ReactNode {
@@ -17,10 +17,10 @@ export default function SetupChecklist({ state }: { state: WindowState }): React
   return (
     <nav aria-label="Setup">
       <Card>
-        {listItems(state).map(({ title, viewName, status, detail }) => (
+        {listChecklistItems(state).map(({ title, viewName, status, detail }) => (
           <NavigationRow
             key={viewName}
-            icon={<StatusIcon status={status} />}
+            icon={statusIcons[status]}
             title={title}
             detail={detail}
             actionLabel={status === 'pending' ? 'Set up' : undefined}
@@ -30,19 +30,4 @@ export default function SetupChecklist({ state }: { state: WindowState }): React
       </Card>
     </nav>
   )
-}
-
-function listItems({ isAccessibilityGranted, factCheck }: WindowState): ChecklistItem[] {
-  const accessibilitySummary: SetupSummary = isAccessibilityGranted
-    ? { status: 'done', detail: 'Allowed' }
-    : { status: 'pending', detail: 'Needed to move the cursor' }
-  return [
-    { title: 'Accessibility', viewName: 'accessibility', ...accessibilitySummary },
-    { title: 'AI', viewName: 'ai', ...summarizeAi(factCheck) },
-    {
-      title: 'Browser extension',
-      viewName: 'extension',
-      ...summarizeExtension(factCheck.extension),
-    },
-  ]
 }

@@ -1,7 +1,6 @@
 .brackets {
   position: relative;
   width: fit-content;
-  max-width: 100%;
   margin-inline: auto;
   padding: var(--space-3);
 

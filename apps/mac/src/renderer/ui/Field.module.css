@@ -17,7 +17,7 @@
 
 .control {
   width: 100%;
-  height: 36px;
+  height: var(--space-8);
   padding-inline: 10px;
   border: 1px solid var(--control-outline);
   border-radius: 8px;
@@ -46,7 +46,7 @@ select.control {
 .selectIcon {
   position: absolute;
   right: 10px;
-  bottom: 10px;
+  bottom: var(--space-2);
   pointer-events: none;
 }
 

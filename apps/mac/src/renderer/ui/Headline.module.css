@@ -15,6 +15,7 @@
     margin-bottom: var(--space-3);
   }
 
+  /* `data-tone` identifies a Notice. */
   &[data-compact='true'],
   &:has(~ [data-tone]) {
     display: grid;

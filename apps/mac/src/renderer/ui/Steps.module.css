@@ -3,7 +3,7 @@
 
   > li {
     position: relative;
-    padding: var(--space-3) var(--space-3) var(--space-3) 44px;
+    padding: 10px var(--space-3) 10px 44px;
   }
 
   > li + li {
@@ -13,7 +13,7 @@
   > li::before {
     content: counter(list-item);
     position: absolute;
-    top: 11px;
+    top: 9px;
     left: var(--space-3);
     width: 20px;
     border-radius: 50%;

@@ -14,8 +14,12 @@
     width: 18px;
     height: 18px;
     border-radius: 50%;
-    background: light-dark(var(--card), var(--text));
+    background: var(--card);
     transition: translate var(--duration-transition);
+
+    @media (prefers-color-scheme: dark) {
+      background: var(--text);
+    }
   }
 
   &:checked {

@@ -29,13 +29,18 @@
   flex: 1;
   flex-direction: column;
   gap: var(--space-4);
-  padding: var(--space-1) var(--screen-margin) var(--space-4);
+  padding: var(--space-1) 0 var(--space-4) var(--screen-margin);
   overflow-y: auto;
   outline-offset: -2px;
   scroll-padding-block: var(--space-4);
   scroll-timeline: --content-scroll;
-  scrollbar-color: var(--text-muted) transparent;
+  scrollbar-color: var(--control-outline) transparent;
   scrollbar-width: thin;
+
+  /* A permanent scroll bar takes its width from the margin, not from the content. */
+  > * {
+    width: calc(100vw - 2 * var(--screen-margin));
+  }
 
   &:has(+ .footer) {
     padding-bottom: var(--space-1);

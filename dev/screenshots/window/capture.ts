@@ -38,12 +38,11 @@ export const captureScreenshots: CaptureScreenshots = async (outputDirectory, na
 function performStep(page: Page, step: Step): Promise<void> {
   if ('click' in step) {
     return page.getByRole('button', { name: new RegExp(`^${step.click}`) }).click()
-}
+  }
   if ('select' in step) return page.getByRole('radio', { name: step.select }).check()
   if ('fill' in step) return page.getByRole('textbox', { name: step.fill }).fill(step.text)
-  if ('press' in step) return page.keyboard.press(step.press) {
+  if ('press' in step) return page.keyboard.press(step.press)
   return page
-}
     .getByRole('region', { name: step.scrollTo })
     .evaluate((section) => section.scrollIntoView())
 }

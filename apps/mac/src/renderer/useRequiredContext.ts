@@ -2,7 +2,6 @@ import { use, type Context } from 'react'
 
 export function useRequiredContext<Value>(context: Context<Value | null>): Value {
   const value = use(context)
-  if (value === null) throw new Error('context has no provider above this component') {
+  if (value === null) throw new Error('context has no provider above this component')
   return value
-}
 }

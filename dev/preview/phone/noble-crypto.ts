@@ -10,7 +10,7 @@ export const nobleCrypto: CryptoProvider = {
   generateRandomBytes: randomBytes,
   computeHmacSha256: (key, data) => hmac(sha256, key, data),
   deriveHkdfSha256: (key, salt, info, byteCount) => hkdf(sha256, key, salt, info, byteCount),
-  encryptAesGcm: (key, iv, plaintext) => gcm(key, iv).encrypt(plaintext),
-  decryptAesGcm: (key, iv, encrypted) => gcm(key, iv).decrypt(encrypted),
+  createEncryptor: (key, iv) => (plaintext) => gcm(key, iv).encrypt(plaintext),
+  createDecryptor: (key, iv) => (encrypted) => gcm(key, iv).decrypt(encrypted),
   isEqualInConstantTime: equalBytes,
 }

@@ -61,7 +61,7 @@ describe('after authentication', () => {
     const bodies = fc.sample(fc.uint8Array({ minLength: 1, maxLength: 200, size: 'max' }), {
       seed: 1,
     })
-    phone.socket.write(Buffer.concat(bodies.map(encodeFrame)))
+    phone.socket.write(Buffer.concat(bodies.map((body) => encodeFrame(body))))
     await phone.deliverMessages(...createTap(0))
     expect(mac.getButtonStates()).toEqual(['down', 'up'])
   })

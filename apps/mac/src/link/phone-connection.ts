@@ -118,8 +118,8 @@ export class PhoneConnection {
   private handleEncryptedFrame(state: AuthenticatedState, body: Uint8Array): void {
     const { isAuthenticated, message } = state.channel.decryptFrame(body)
     if (!isAuthenticated) return
+    if (message) this.events.emit('message', message)
     state.silenceTimer.refresh()
     state.closeTimer.refresh()
-    if (message) this.events.emit('message', message)
   }
 }

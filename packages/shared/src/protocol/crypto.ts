@@ -2,6 +2,9 @@ import { concatBytes } from './encoding'
 
 export const GCM_TAG_BYTES = 16
 
+/** AES-256-GCM under one key and IV. It can be called once. */
+export type AesGcmOperation = (input: Uint8Array) => Uint8Array
+
 /** The primitives that the protocol needs. All of them are synchronous. */
 export interface CryptoProvider {
   generateRandomBytes(byteCount: number): Uint8Array
@@ -12,10 +15,10 @@ export interface CryptoProvider {
     info: Uint8Array,
     byteCount: number,
   ): Uint8Array
-  /** Returns ciphertext ‖ tag. */
-  encryptAesGcm(key: Uint8Array, iv: Uint8Array, plaintext: Uint8Array): Uint8Array
-  /** Takes ciphertext ‖ tag, and throws if the tag is wrong. */
-  decryptAesGcm(key: Uint8Array, iv: Uint8Array, encrypted: Uint8Array): Uint8Array
+  /** The result turns plaintext into ciphertext ‖ tag. */
+  createEncryptor(key: Uint8Array, iv: Uint8Array): AesGcmOperation
+  /** The result turns ciphertext ‖ tag into plaintext, and throws if the tag is wrong. */
+  createDecryptor(key: Uint8Array, iv: Uint8Array): AesGcmOperation
   /** `left` and `right` must have the same length. */
   isEqualInConstantTime(left: Uint8Array, right: Uint8Array): boolean
 }
@@ -58,17 +61,20 @@ export function createCryptoProvider(api: NodeCryptoApi): CryptoProvider {
     computeHmacSha256: (key, data) => api.createHmac('sha256', key).update(data).digest(),
     deriveHkdfSha256: (key, salt, info, byteCount) =>
       new Uint8Array(api.hkdfSync('sha256', key, salt, info, byteCount)),
-    encryptAesGcm(key, iv, plaintext) {
+    createEncryptor(key, iv) {
       const cipher = api.createCipheriv('aes-256-gcm', key, iv)
-      return concatBytes(cipher.update(plaintext), cipher.final(), cipher.getAuthTag())
+      return (plaintext) =>
+        concatBytes(cipher.update(plaintext), cipher.final(), cipher.getAuthTag())
     },
-    decryptAesGcm(key, iv, encrypted) {
+    createDecryptor(key, iv) {
       const decipher = api.createDecipheriv('aes-256-gcm', key, iv)
-      decipher.setAuthTag(encrypted.subarray(-GCM_TAG_BYTES))
-      const plaintext = decipher.update(encrypted.subarray(0, -GCM_TAG_BYTES))
-      // GCM buffers nothing, so final() only verifies the tag.
-      decipher.final()
-      return plaintext
+      return (encrypted) => {
+        decipher.setAuthTag(encrypted.subarray(-GCM_TAG_BYTES))
+        const plaintext = decipher.update(encrypted.subarray(0, -GCM_TAG_BYTES))
+        // GCM buffers nothing, so final() only verifies the tag.
+        decipher.final()
+        return plaintext
+      }
     },
     isEqualInConstantTime: (left, right) => api.timingSafeEqual(left, right),
   }

@@ -3,11 +3,11 @@ import { Buffer } from 'buffer'
 import { z } from 'zod'
 
 export function encodeUtf8(text: string): Uint8Array {
-  return Buffer.from(text, 'utf8')
+  return Buffer.from(text)
 }
 
 export function decodeUtf8(bytes: Uint8Array): string {
-  return Buffer.from(bytes).toString('utf8')
+  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString()
 }
 
 export function encodeBase64(bytes: Uint8Array): string {

@@ -10,7 +10,7 @@ test('any chunking of a byte stream gives the same frames', () => {
     fc.property(bodiesArbitrary, chunkSizesArbitrary, (bodies, chunkSizes) => {
       const decoder = new FrameDecoder()
       const decodedBodies = []
-      let stream = Buffer.concat(bodies.map(encodeFrame))
+      let stream = Buffer.concat(bodies.map((body) => encodeFrame(body)))
       for (let index = 0; stream.length > 0; index++) {
         const chunkSize = chunkSizes[index % chunkSizes.length]
         decodedBodies.push(...decoder.decodeChunk(stream.subarray(0, chunkSize)).bodies)

@@ -15,8 +15,9 @@ export function decodeUint32(bytes: Uint8Array): number {
   return new DataView(bytes.buffer, bytes.byteOffset, UINT32_BYTES).getUint32(0)
 }
 
-export function encodeFrame(body: Uint8Array): Uint8Array {
-  return concatBytes(encodeUint32(body.length), body)
+export function encodeFrame(...bodyParts: Uint8Array[]): Uint8Array {
+  const bodyLength = bodyParts.reduce((length, part) => length + part.length, 0)
+  return concatBytes(encodeUint32(bodyLength), ...bodyParts)
 }
 
 export interface DecodedChunk {

@@ -1,3 +1,4 @@
+import { z } from 'zod'
 import { NONCE_BYTES, PROTOCOL_VERSION } from './constants'
 import type { CryptoProvider } from './crypto'
 import { decodeBase64, decodeUtf8, encodeBase64, parseJson } from './encoding'
@@ -8,6 +9,9 @@ import {
 } from './handshake-messages'
 import { MAC_TO_PHONE, PHONE_TO_MAC, SecureChannel, type MacChannel } from './secure-channel'
 import { deriveSessionKeys, type MacIdentity, type SessionKeys } from './session-keys'
+
+/** The Mac validates 120 messages a second, so it compiles their schema. */
+const FROM_PHONE = { ...PHONE_TO_MAC, schema: z.compile(PHONE_TO_MAC.schema) }
 
 export type MacHandshakeResult =
   /** Send `replyFrame`, and pass the next frame to the same handshake. */
@@ -62,7 +66,7 @@ export class MacHandshake {
     if (!this.crypto.isEqualInConstantTime(decodeBase64(message.proof), keys.phoneProof)) {
       return { outcome: 'rejected' }
     }
-    const channel = new SecureChannel(this.crypto, keys.sessionKey, MAC_TO_PHONE, PHONE_TO_MAC)
+    const channel = new SecureChannel(this.crypto, keys.sessionKey, MAC_TO_PHONE, FROM_PHONE)
     return { outcome: 'authenticated', channel }
   }
 }

@@ -1,6 +1,7 @@
 import type { z } from 'zod'
 import { GCM_TAG_BYTES, type CryptoProvider } from './crypto'
-import { concatBytes, decodeUtf8, encodeUtf8, parseJson } from './encoding'
+import { decodeUtf8, encodeUtf8, parseJson } from './encoding'
+import { FrameCipher, MAX_SEQUENCE } from './frame-cipher'
 import { decodeUint32, encodeFrame, encodeUint32, UINT32_BYTES } from './frames'
 import {
   macMessageSchema,
@@ -8,8 +9,6 @@ import {
   type MacMessage,
   type PhoneMessage,
 } from './messages'
-
-const MAX_SEQUENCE = 0xffff_ffff
 
 interface Direction<Message> {
   /** The first eight bytes of every IV. It keeps the two sides from reusing an IV. */
@@ -42,13 +41,22 @@ export class SecureChannel<Outgoing, Incoming> {
   seqOut = 0
   /** The sequence number of the last authenticated frame received. */
   seqIn = 0
+  private readonly encryptor: FrameCipher
+  private readonly decryptor: FrameCipher
 
   constructor(
-    private readonly crypto: CryptoProvider,
-    private readonly sessionKey: Uint8Array,
-    private readonly outgoing: Direction<Outgoing>,
+    crypto: CryptoProvider,
+    sessionKey: Uint8Array,
+    outgoing: Direction<Outgoing>,
     private readonly incoming: Direction<Incoming>,
-  ) {}
+  ) {
+    this.encryptor = new FrameCipher(outgoing.ivPrefix, (iv) =>
+      crypto.createEncryptor(sessionKey, iv),
+    )
+    this.decryptor = new FrameCipher(incoming.ivPrefix, (iv) =>
+      crypto.createDecryptor(sessionKey, iv),
+    )
+  }
 
   /**
    * Returns a whole frame, for one socket write. Returns null when the sequence numbers are
@@ -58,11 +66,9 @@ export class SecureChannel<Outgoing, Incoming> {
     if (this.seqOut === MAX_SEQUENCE) return null
     this.seqOut += 1
 
-    const sequenceBytes = encodeUint32(this.seqOut)
-    const iv = concatBytes(this.outgoing.ivPrefix, sequenceBytes)
     const plaintext = encodeUtf8(JSON.stringify(message))
-    const encrypted = this.crypto.encryptAesGcm(this.sessionKey, iv, plaintext)
-    return encodeFrame(concatBytes(sequenceBytes, encrypted))
+    const encrypted = this.encryptor.transformBytes(this.seqOut, plaintext)
+    return encodeFrame(encodeUint32(this.seqOut), encrypted)
   }
 
   decryptFrame(body: Uint8Array): DecryptedFrame<Incoming> {
@@ -70,10 +76,9 @@ export class SecureChannel<Outgoing, Incoming> {
     const sequence = decodeUint32(body)
     if (sequence <= this.seqIn) return UNAUTHENTICATED_FRAME
 
-    const iv = concatBytes(this.incoming.ivPrefix, body.subarray(0, UINT32_BYTES))
     let plaintext: Uint8Array
     try {
-      plaintext = this.crypto.decryptAesGcm(this.sessionKey, iv, body.subarray(UINT32_BYTES))
+      plaintext = this.decryptor.transformBytes(sequence, body.subarray(UINT32_BYTES))
     } catch {
       return UNAUTHENTICATED_FRAME
     }

@@ -117,7 +117,7 @@ describe('any bytes from the peer', () => {
   const chunksArbitrary = fc.array(
     fc.oneof(
       fc.uint8Array(),
-      fc.uint8Array({ minLength: 1, maxLength: 80, size: 'max' }).map(encodeFrame),
+      fc.uint8Array({ minLength: 1, maxLength: 80, size: 'max' }).map((body) => encodeFrame(body)),
       fc.json().map((text) => encodeFrame(encodeUtf8(text))),
     ),
   )

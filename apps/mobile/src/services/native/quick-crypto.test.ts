@@ -16,20 +16,24 @@ const DATA = BYTES.subarray(45, 100)
 test.each([
   ['computeHmacSha256', [KEY, DATA]],
   ['deriveHkdfSha256', [KEY, IV, DATA, 32]],
-  ['encryptAesGcm', [KEY, IV, DATA]],
 ])('%s gives the same bytes as on the Mac', (method, parameters) => {
   expect([...phoneCrypto[method](...parameters)]).toEqual([...macCrypto[method](...parameters)])
 })
 
+test('encrypts to the same bytes as on the Mac', () => {
+  const expected = macCrypto.createEncryptor(KEY, IV)(DATA)
+  expect([...phoneCrypto.createEncryptor(KEY, IV)(DATA)]).toEqual([...expected])
+})
+
 test('decrypts what the Mac encrypted', () => {
-  const encrypted = macCrypto.encryptAesGcm(KEY, IV, DATA)
-  expect([...phoneCrypto.decryptAesGcm(KEY, IV, encrypted)]).toEqual([...DATA])
+  const encrypted = macCrypto.createEncryptor(KEY, IV)(DATA)
+  expect([...phoneCrypto.createDecryptor(KEY, IV)(encrypted)]).toEqual([...DATA])
 })
 
 test('an altered tag throws', () => {
-  const encrypted = macCrypto.encryptAesGcm(KEY, IV, DATA)
+  const encrypted = macCrypto.createEncryptor(KEY, IV)(DATA)
   encrypted[encrypted.length - 1] ^= 1
-  expect(() => phoneCrypto.decryptAesGcm(KEY, IV, encrypted)).toThrow('unable to authenticate')
+  expect(() => phoneCrypto.createDecryptor(KEY, IV)(encrypted)).toThrow('unable to authenticate')
 })
 
 test('compares views of one buffer by their own bytes', () => {

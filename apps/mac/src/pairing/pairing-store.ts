@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto'
 import { createBase64Schema, portSchema, SECRET_BYTES } from '@tellpad/shared/protocol'
 import { z } from 'zod'
-import { createDataFile, type DataFile } from '../fact-check/data-file'
+import { createDataFile, type DataFile } from '../storage/data-file'
 import type { ReadResult } from '../storage/json-file'
 import type { SecretCipher } from '../storage/secret-cipher'
 

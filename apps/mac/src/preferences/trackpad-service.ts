@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import type { TrackpadState } from '../app/window-state'
-import { createDataFile, type DataFile } from '../fact-check/data-file'
+import { createDataFile, type DataFile } from '../storage/data-file'
 import type { PreferenceReader } from './preference-reader'
 import { readTrackpadPreferences } from './trackpad-preferences'
 

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { createDataFile, type DataFile } from '../data-file'
+import { createDataFile, type DataFile } from '../../storage/data-file'
 
 const MS_PER_MINUTE = 60_000
 

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { dailyLimitSchema } from '../commands'
-import { createDataFile, type DataFile } from '../data-file'
+import { createDataFile, type DataFile } from '../../storage/data-file'
 
 const settingsSchema = z.object({
   formatVersion: z.literal(1),

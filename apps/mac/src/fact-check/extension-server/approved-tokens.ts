@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto'
 import { z } from 'zod'
-import { createDataFile, type DataFile } from '../data-file'
+import { createDataFile, type DataFile } from '../../storage/data-file'
 
 const approvalsSchema = z.object({
   formatVersion: z.literal(1),

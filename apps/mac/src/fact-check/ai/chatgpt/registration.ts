@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { z } from 'zod'
-import { createDataFile } from '../../data-file'
+import { createDataFile } from '../../../storage/data-file'
 
 const registrationSchema = z.object({
   formatVersion: z.literal(1),

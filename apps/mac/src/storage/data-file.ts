@@ -1,7 +1,7 @@
 import { renameSync } from 'node:fs'
 import { join } from 'node:path'
 import type { z } from 'zod'
-import { readJsonFile, writeJsonFile, type ReadResult } from '../storage/json-file'
+import { readJsonFile, writeJsonFile, type ReadResult } from './json-file'
 
 export interface DataFile<Content> {
   read(): ReadResult<Content>

@@ -7,7 +7,7 @@ export function encodeUtf8(text: string): Uint8Array {
 }
 
 export function decodeUtf8(bytes: Uint8Array): string {
-  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString()
+  return Buffer.from(bytes.buffer as ArrayBuffer, bytes.byteOffset, bytes.length).toString()
 }
 
 export function encodeBase64(bytes: Uint8Array): string {

@@ -20,7 +20,7 @@ export default function PreviewPage(): ReactElement {
       <MacScreen />
       <EventLog logName="actions" title="Mac actions" />
       <EventLog logName="vibrations" title="Phone vibrations" />
-      {phone && <ControlPanel phone={phone} />}
+      {phone ? <ControlPanel phone={phone} /> : <aside>Starting the phone app…</aside>}
     </main>
   )
 }

@@ -14,5 +14,6 @@ export const mac = createBirpc<MacControls, MacEvents>(
     handleState: (state) => macEvents.emit('handleState', state),
     handleOpenUrl: (url) => macEvents.emit('handleOpenUrl', url),
   },
-  createJsonChannel(socket),
+  // No timeout: the command for a sign-in lasts as long as the sign-in.
+  { ...createJsonChannel(socket), timeout: -1 },
 )

@@ -29,11 +29,4 @@ int32_t CGSGetSymbolicHotKeyValue(int32_t id, uint16_t *character, uint16_t *key
 
 bool CGSIsSymbolicHotKeyEnabled(int32_t id) { return !hotkeys[id].is_disabled; }
 
-int32_t CGSSetSymbolicHotKeyEnabled(int32_t id, bool is_enabled) {
-  hotkeys[id].is_disabled = !is_enabled;
-  append_log("{\"CGSSetSymbolicHotKeyEnabled\":{\"id\":%d,\"isEnabled\":%s}}\n", id,
-             is_enabled ? "true" : "false");
-  return 0;
-}
-
 #endif

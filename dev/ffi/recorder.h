@@ -19,6 +19,7 @@ typedef enum {
   TYPE_ARRAY,
   TYPE_EVENT,
   TYPE_SERVICE,
+  TYPE_ACTIVITY,
 } ObjectType;
 
 // The first member of every object.

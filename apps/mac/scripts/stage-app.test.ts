@@ -10,7 +10,7 @@ const MAC_WORKSPACE = fileURLToPath(new URL('..', import.meta.url))
 /** Another instance holds the lock, so the app loads every module and quits at once. */
 const ELECTRON_STUB = `
   export const app = { requestSingleInstanceLock: () => false, quit: () => console.log('quit') }
-  export let BrowserWindow, dialog, ipcMain, Menu, nativeTheme, powerMonitor, powerSaveBlocker
+  export let BrowserWindow, dialog, ipcMain, Menu, nativeTheme, powerMonitor
   export let safeStorage, screen, shell, systemPreferences, Tray
 `
 

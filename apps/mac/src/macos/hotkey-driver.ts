@@ -6,8 +6,7 @@ const COMMAND_FLAG = 0x10_0000
 /** Arrow keys always carry this flag, and a shortcut does not match without it. */
 const FUNCTION_FLAG = 0x80_0000
 const UNASSIGNED_KEY_CODE = 0xffff
-/** How long a disabled shortcut stays enabled, for the window server to handle the key press. */
-const TEMPORARY_ENABLE_MS = 150
+const NO_ERROR = 0
 
 /** Each command's symbolic hotkey id and its default shortcut. */
 const HOTKEYS = {
@@ -18,10 +17,14 @@ const HOTKEYS = {
   lookUp: { id: 70, keyCode: 2, flags: CONTROL_FLAG | COMMAND_FLAG }, // ⌃⌘D
 }
 
+interface Shortcut {
+  keyCode: number
+  flags: number
+}
+
 interface HotkeyFunctions {
   getShortcut(id: number, character: [number], keyCode: [number], flags: [number]): number
   isEnabled(id: number): boolean
-  setEnabled(id: number, isEnabled: boolean): number
 }
 
 /** These functions are private API, so a later macOS may lack them. Then it returns null. */
@@ -29,12 +32,11 @@ function loadHotkeyFunctions(libraryPath: string): HotkeyFunctions | null {
   const library = koffi.load(libraryPath)
   try {
     return {
-      // The width of `flags` is undocumented. An initialized uint64 suits 32 and 64 bits.
+      // The width of `flags` is undocumented. A zeroed uint64 suits 32 and 64 bits.
       getShortcut: library.func(
-        'int32 CGSGetSymbolicHotKeyValue(int32, _Out_ uint16 *, _Inout_ uint16 *, _Inout_ uint64 *)',
+        'int32 CGSGetSymbolicHotKeyValue(int32, _Out_ uint16 *, _Out_ uint16 *, _Inout_ uint64 *)',
       ),
       isEnabled: library.func('bool CGSIsSymbolicHotKeyEnabled(int32)'),
-      setEnabled: library.func('int32 CGSSetSymbolicHotKeyEnabled(int32, bool)'),
     }
   } catch {
     return null
@@ -53,22 +55,19 @@ export class HotkeyDriver {
   }
 
   pressHotkey(command: keyof typeof HOTKEYS): void {
-    const hotkey = HOTKEYS[command]
-    // The user's shortcut overwrites the default, unless the lookup fails.
-    const keyCode: [number] = [hotkey.keyCode]
-    const flags: [number] = [hotkey.flags]
-    this.functions?.getShortcut(hotkey.id, [0], keyCode, flags)
-    if (keyCode[0] === UNASSIGNED_KEY_CODE) return
-
-    this.enableTemporarily(hotkey.id)
-    this.poster.postKeyPress(keyCode[0], flags[0])
+    const shortcut = this.findShortcut(command)
+    if (shortcut) this.poster.postKeyPress(shortcut.keyCode, shortcut.flags)
   }
 
-  /** The keys of a disabled shortcut would go to the frontmost app instead. */
-  private enableTemporarily(id: number): void {
-    const { functions } = this
-    if (!functions || functions.isEnabled(id)) return
-    functions.setEnabled(id, true)
-    setTimeout(() => functions.setEnabled(id, false), TEMPORARY_ENABLE_MS)
+  /** Returns null for a disabled shortcut, whose keys would go to the frontmost app instead. */
+  private findShortcut(command: keyof typeof HOTKEYS): Shortcut | null {
+    const { id, ...defaultShortcut } = HOTKEYS[command]
+    if (!this.functions) return defaultShortcut
+    if (!this.functions.isEnabled(id)) return null
+
+    const keyCode: [number] = [0]
+    const flags: [number] = [0]
+    if (this.functions.getShortcut(id, [0], keyCode, flags) !== NO_ERROR) return defaultShortcut
+    return keyCode[0] === UNASSIGNED_KEY_CODE ? null : { keyCode: keyCode[0], flags: flags[0] }
   }
 }

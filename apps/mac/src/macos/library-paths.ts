@@ -4,6 +4,7 @@ export const SYSTEM_LIBRARY_PATHS = {
   ioKit: '/System/Library/Frameworks/IOKit.framework/IOKit',
   systemConfiguration:
     '/System/Library/Frameworks/SystemConfiguration.framework/SystemConfiguration',
+  libObjc: '/usr/lib/libobjc.A.dylib',
   libSystem: '/usr/lib/libSystem.B.dylib',
 }
 

@@ -1,9 +1,10 @@
 import { networkInterfaces } from 'node:os'
 import { join } from 'node:path'
 import { DEFAULT_EXTENSION_PORT } from '@tellpad/shared/fact-check'
-import { app, powerSaveBlocker, safeStorage, shell, systemPreferences } from 'electron'
+import { app, safeStorage, shell, systemPreferences } from 'electron'
 import type { MacPlatform } from '../app/mac-platform'
 import { OPENAI_ENDPOINTS } from '../fact-check/ai/openai-endpoints'
+import { createAppNapSetter } from '../macos/app-nap'
 import { createBonjour } from '../macos/bonjour'
 import { createComputerNameReader } from '../macos/computer-name'
 import { createInputDriver } from '../macos/input-driver'
@@ -15,14 +16,6 @@ import { selectLanAddress } from '../pairing/lan-address'
 const LISTEN_HOST = '0.0.0.0'
 /** Below the range that macOS assigns to outgoing connections, so it is rarely taken. */
 const DEFAULT_PHONE_PORT = 47_820
-
-function createAppNapSetter(): (isPrevented: boolean) => void {
-  let blockerId: number | null = null
-  return (isPrevented) => {
-    if (blockerId !== null) powerSaveBlocker.stop(blockerId)
-    blockerId = isPrevented ? powerSaveBlocker.start('prevent-app-suspension') : null
-  }
-}
 
 /** Call it after the app is ready, which `safeStorage` requires. */
 export function createElectronPlatform(): MacPlatform {
@@ -49,7 +42,7 @@ export function createElectronPlatform(): MacPlatform {
 
     getLaunchAtLogin: () => app.getLoginItemSettings().openAtLogin,
     setLaunchAtLogin: (openAtLogin) => app.setLoginItemSettings({ openAtLogin }),
-    setAppNapPrevented: createAppNapSetter(),
+    setAppNapPrevented: createAppNapSetter(SYSTEM_LIBRARY_PATHS),
 
     openExternalUrl: (url) => void shell.openExternal(url).catch(console.error),
     showInFinder: (path) => shell.showItemInFolder(path),

@@ -207,7 +207,7 @@ describe('momentum', () => {
     [[0], 'pad'],
     [[0, 1], 'pad'],
     [[0], 'scroll'],
-    [[0], 'left'],
+    [[0, 1], 'left'],
   ])('a tap of fingers %j in the %s zone stops it and does not click', (ids, zone) => {
     const script = new TouchScript()
     script.flickFingers([0, 1], { dy: 150 })
@@ -216,6 +216,14 @@ describe('momentum', () => {
 
     expect(script.log.getEvents()).toEqual([...SCROLL, ...MOMENTUM])
     expect(jest.getTimerCount()).toBe(0)
+  })
+
+  test('a button zone stops it and clicks', () => {
+    const script = new TouchScript()
+    script.flickFingers([0, 1], { dy: 150 })
+    script.tapFingers([0], { zone: 'left' })
+
+    expect(script.log.getEvents()).toEqual([...SCROLL, ...MOMENTUM, ...LEFT_CLICK])
   })
 
   test('the tap after the one that stopped it clicks', () => {

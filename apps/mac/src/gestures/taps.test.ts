@@ -17,6 +17,25 @@ describe('one finger', () => {
     expect(script.log.haptics).toEqual(['click'])
   })
 
+  test.each([40, 180, 250])('a touch of %d ms that drifts 3 pt clicks', (durationMs) => {
+    const script = new TouchScript()
+    script.landFinger(0)
+    script.moveFingers([0], { dx: 3 }, durationMs)
+    script.liftFingers([0])
+
+    expect(script.log.getEvents()).toEqual(LEFT_CLICK)
+  })
+
+  test('a 250 ms slide of 6 pt moves the cursor and does not click', () => {
+    const script = new TouchScript()
+    script.landFinger(0)
+    script.moveFingers([0], { dx: 6 }, 250)
+    script.liftFingers([0])
+
+    expect(script.log.getEvents()).toEqual([])
+    expect(script.log.getCursorOffset().x).toBeGreaterThan(3)
+  })
+
   test('taps 150 ms apart have click counts 1, 2 and 3', () => {
     const script = new TouchScript()
     for (let index = 0; index < 3; index++) {

@@ -3,6 +3,8 @@ import { getDistance, getLength } from '../vector'
 import { armDrag } from './drag-states'
 import { restartRecognition, type PadContext, type PadState, type StateOf } from './pad-state'
 
+/** A fingertip rolls as it lands, so a hold's first checkpoint is taken after this long. */
+const HOLD_START_MS = 180
 const LONG_PRESS_MS = 500
 const LONG_PRESS_DRIFT_MM = 1.5
 /** A finger that moves further than this between two checks is aiming slowly, not holding. */
@@ -20,7 +22,7 @@ export function handleIdle(event: FingerEvent, { output }: PadContext): PadState
   return { name: finger.zone === 'scroll' ? 'stripTouching' : 'touching', finger }
 }
 
-/** One finger is down and can still be a tap. */
+/** One finger has just landed, and can still be a tap. */
 export function handleTouching(
   state: StateOf<'touching'>,
   event: FingerEvent,
@@ -32,7 +34,9 @@ export function handleTouching(
       output.pointer.revertDrift()
       return restartRecognition(fingers)
     case 'update':
-      if (!tapDetector.isTapPossible()) return handleHolding(startHold(state), event, context)
+      if (!tapDetector.isTapPossible() || state.finger.getAgeMs() > HOLD_START_MS) {
+        return handleHolding(startHold(state), event, context)
+      }
       // A pending right click belongs at the cursor's current position.
       if (!output.tapActions.hasPendingTap()) output.pointer.followFingers(fingers)
       return state
@@ -65,12 +69,13 @@ export function handleTapOrDrag(
   return armDrag({ finger: state.finger, isTapDrag: true }, context)
 }
 
-/** One finger is no longer a tap, and can still be a long press. */
+/** One finger has barely moved, and can still be a slow tap or a long press. */
 export function handleHolding(
   state: StateOf<'holding'>,
   event: FingerEvent,
   context: PadContext,
 ): PadState {
+  if (event.type === 'up') return completeTap(context)
   const { fingers, timeMs, output } = context
   const { finger } = state
   const hasMoved = getLength(finger.getTravel()) > LONG_PRESS_DRIFT_MM

@@ -32,6 +32,7 @@ export class Pad {
   }
 
   addFinger(finger: Finger): void {
+    if (finger.hasStoppedMomentum) finger.canClick = false
     this.fingers.add(finger)
     this.dispatchEvent({ type: 'down', finger })
   }

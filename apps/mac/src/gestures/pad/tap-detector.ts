@@ -4,9 +4,13 @@ import type { FingerEvent } from '../touch/finger-event'
 import type { TouchClock } from '../touch/touch-clock'
 import { getDistance } from '../vector'
 
-/** The timeout runs from the first landing to the last lift. */
-const ONE_FINGER_LIMITS = { timeoutMs: 180, driftMm: 1.3 }
-const MULTI_FINGER_LIMITS = { timeoutMs: 280, driftMm: 2 }
+// A tap is within any one of its limits. A timeout runs from the first landing to the last lift.
+const ONE_FINGER_LIMITS = [
+  { timeoutMs: 180, driftMm: 1.3 },
+  // A slower touch with more drift than this is a small cursor adjustment.
+  { timeoutMs: 280, driftMm: 0.6 },
+]
+const MULTI_FINGER_LIMITS = [{ timeoutMs: 280, driftMm: 2 }]
 
 interface Candidate {
   name: 'landing' | 'lifting'
@@ -88,10 +92,11 @@ export class TapDetector {
   }
 
   private isWithinLimits(state: Candidate, fingers: readonly Finger[]): boolean {
-    const { timeoutMs, driftMm } = state.fingerCount === 1 ? ONE_FINGER_LIMITS : MULTI_FINGER_LIMITS
-    return (
-      this.clock.timeMs - state.startTimeMs <= timeoutMs &&
-      fingers.every((finger) => getDistance(finger.position, finger.landingPosition) <= driftMm)
+    const limits = state.fingerCount === 1 ? ONE_FINGER_LIMITS : MULTI_FINGER_LIMITS
+    return limits.some(
+      ({ timeoutMs, driftMm }) =>
+        this.clock.timeMs - state.startTimeMs <= timeoutMs &&
+        fingers.every((finger) => getDistance(finger.position, finger.landingPosition) <= driftMm),
     )
   }
 }

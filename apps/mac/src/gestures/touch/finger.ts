@@ -12,6 +12,8 @@ export class Finger {
   readonly landingTimeMs: number
   /** False once the finger must not tap, arm a drag or press a button zone. */
   canClick = true
+  /** Such a finger can press a button zone, but does not click on the pad. */
+  hasStoppedMomentum = false
   /** True while the finger takes no part in gestures, such as a thumb or palm on the glass. */
   isResting = false
   /** True while the message with the finger's `ended` is being handled. */

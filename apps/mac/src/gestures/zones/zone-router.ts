@@ -35,9 +35,9 @@ export class ZoneRouter {
   }
 
   private addFinger(finger: Finger): void {
-    const { momentum } = this.output
-    if (momentum.isRunning() || this.buttonZones.hasPressedButton()) finger.canClick = false
-    momentum.stopMomentum()
+    if (this.buttonZones.hasPressedButton()) finger.canClick = false
+    finger.hasStoppedMomentum = this.output.momentum.isRunning()
+    this.output.momentum.stopMomentum()
 
     const landingFinger = this.buttonZones.takeLandingFinger()
     if (landingFinger) this.pad.addFinger(landingFinger)

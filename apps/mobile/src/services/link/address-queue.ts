@@ -41,6 +41,12 @@ export class AddressQueue {
     return this.untriedAddresses.shift() ?? this.deferredAddresses.shift()
   }
 
+  /** Returns whether the first untried address differs from `address`. */
+  hasPreferredAlternative(address: SocketAddress): boolean {
+    const [firstAddress] = this.untriedAddresses
+    return firstAddress !== undefined && !isSameAddress(firstAddress, address)
+  }
+
   hasUntriedAlternative(address: SocketAddress): boolean {
     return this.untriedAddresses.some((other) => !isSameAddress(other, address))
   }

@@ -6,6 +6,8 @@ import type { DiscoveredService, FailReason, LinkPlatform, MacTarget, SocketAddr
 
 /** How long an attempt may keep another address waiting. */
 const GRACE_PERIOD_MS = 1_000
+/** How long an attempt in its grace period may keep an announcement waiting. */
+const ANNOUNCEMENT_DELAY_MS = 250
 const MAX_REJECTION_COUNT = 3
 
 /** A failure that the Mac's own reply caused, and that no automatic retry can fix. */
@@ -22,6 +24,7 @@ export class MacConnector {
   private readonly addresses: AddressQueue
   private readonly browser: MacBrowser
   private readonly graceTimer = new Timer(() => this.preemptAttempt())
+  private readonly announcementTimer = new Timer(() => this.applyAnnouncement())
   private attempt: ConnectionAttempt | null = null
   private rejectionCount = 0
   /** A refusal is unauthenticated, so it is reported only after the round's other addresses. */
@@ -60,12 +63,23 @@ export class MacConnector {
 
   private handleAnnouncement(service: DiscoveredService): void {
     this.addresses.addService(service)
-    if (!this.attempt) return this.tryNextAddress()
-    if (this.graceTimer.isRunning) return
+    if (!this.graceTimer.isRunning) this.applyAnnouncement()
+    else if (!this.announcementTimer.isRunning) this.announcementTimer.start(ANNOUNCEMENT_DELAY_MS)
+  }
 
-    // TCP backs off while a host is down, so a new socket is faster even to the same address.
-    if (!this.attempt.isSocketConnected) return this.deferAttempt(this.attempt)
-    this.preemptAttempt()
+  /** Opens a socket to the first announced address, unless its handshake is in progress. */
+  private applyAnnouncement(): void {
+    const { attempt } = this
+    if (!attempt) return this.tryNextAddress()
+    if (this.addresses.hasPreferredAlternative(attempt.address)) return this.deferAttempt(attempt)
+
+    if (!attempt.isSocketConnected) {
+      // TCP backs off while a host is down, so a new socket is faster even to the same address.
+      attempt.abort()
+      this.startAttempt(attempt.address)
+    } else if (!this.graceTimer.isRunning) {
+      this.preemptAttempt()
+    }
   }
 
   /** Defers an attempt that is past its grace period, if another address is still untried. */
@@ -93,7 +107,8 @@ export class MacConnector {
   }
 
   private startAttempt(address: SocketAddress): void {
-    this.graceTimer.start(GRACE_PERIOD_MS)
+    // Consecutive sockets to one address share its grace period.
+    if (!this.graceTimer.isRunning) this.graceTimer.start(GRACE_PERIOD_MS)
     this.attempt = new ConnectionAttempt(this.platform, this.mac, address, {
       onHandshakeStart: () => this.listener.onProgress('handshaking'),
       onConnected: (connection) => {
@@ -119,5 +134,6 @@ export class MacConnector {
   private clearAttempt(): void {
     this.attempt = null
     this.graceTimer.stop()
+    this.announcementTimer.stop()
   }
 }

@@ -35,12 +35,12 @@ describe('the host hint', () => {
   test.each([
     ['drops every packet', UNREACHABLE_PEER],
     ['accepts the connection and sends nothing', createScriptedPeer()],
-  ])('a stale hint that %s costs 1 s', async (_description, stalePeer) => {
+  ])('a stale hint that %s costs 250 ms', async (_description, stalePeer) => {
     fixture.setPeer(HINT_HOST, stalePeer)
     fixture.setPeer(NEW_HOST)
     await fixture.announceMac([NEW_HOST])
     await fixture.connectLink()
-    await advanceTime(1_000)
+    await advanceTime(250)
     expect(fixture.linkState.state).toBe('connected')
     expect(fixture.network.maxOpenSocketCount).toBe(1)
   })
@@ -57,6 +57,15 @@ describe('the host hint', () => {
     expect(fixture.linkState.state).toBe('connected')
   })
 
+  test('a stale hint costs 1 s when a cached announcement still lists it first', async () => {
+    fixture.setPeer(HINT_HOST, UNREACHABLE_PEER)
+    fixture.setPeer(NEW_HOST)
+    await fixture.announceMac([HINT_HOST, NEW_HOST])
+    await fixture.connectLink()
+    await advanceTime(1_000)
+    expect(fixture.linkState.state).toBe('connected')
+  })
+
   test('a slow hint connects when nothing is discovered', async () => {
     fixture.setPeer(HINT_HOST, delayPeer(fixture.mac, 4_000))
     await fixture.connectLink()
@@ -64,17 +73,26 @@ describe('the host hint', () => {
     expect(fixture.linkState.state).toBe('connected')
   })
 
-  test('a slow hint is not restarted when discovery confirms it', async () => {
-    fixture.setPeer(HINT_HOST, delayPeer(fixture.mac, 3_000))
+  test('a Mac that is announced just after it dropped a connect is reached in 250 ms', async () => {
+    fixture.setPeer(HINT_HOST, UNREACHABLE_PEER)
+    await fixture.connectLink()
+    fixture.setPeer(HINT_HOST)
+    await fixture.announceMac([HINT_HOST])
+    await advanceTime(250)
+    expect(fixture.linkState.state).toBe('connected')
+  })
+
+  test('a slow handshake is not restarted when discovery confirms its address', async () => {
+    fixture.setPeer(HINT_HOST, createScriptedPeer())
     await fixture.announceMac([HINT_HOST])
     await fixture.connectLink()
     await advanceTime(3_000)
-    expect(fixture.linkState.state).toBe('connected')
+    expect(fixture.network.getAttemptedHosts()).toEqual([HINT_HOST])
   })
 
   test('a slow hint is tried again after the discovered address fails', async () => {
     fixture.setPeer(HINT_HOST, delayPeer(fixture.mac, 3_000))
-    await fixture.announceMac([HINT_HOST, NEW_HOST])
+    await fixture.announceMac([NEW_HOST])
     await fixture.connectLink()
     await advanceTime(4_000)
     expect(fixture.network.getAttemptedHosts()).toEqual([HINT_HOST, NEW_HOST, HINT_HOST])

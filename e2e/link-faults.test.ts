@@ -75,10 +75,12 @@ describe('a cut connection during a drag', () => {
   })
 })
 
-describe('a 2 s stall with taps queued behind it', () => {
+describe.each([
+  ['taps', true],
+  ["the session's first taps", false],
+])('a 2 s stall with %s queued behind it', (_description, hasEarlierTouch) => {
   beforeEach(async () => {
-    // The Mac measures a touch's delay against the session's earlier touches.
-    await recordNextTap()
+    if (hasEarlierTouch) await recordNextTap()
     fixture.actions = []
 
     proxy.stallTraffic()

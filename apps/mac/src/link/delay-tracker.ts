@@ -9,12 +9,15 @@ export class DelayTracker {
   private minimumOffsetMs = Infinity
   private lastArrivalMs = 0
 
-  /** Returns how much longer than the fastest delivery this message took, in milliseconds. */
-  measureDelay(sentAtMs: number, arrivalMs: number): number {
-    const offsetMs = arrivalMs - sentAtMs
+  addSample(sentAtMs: number, arrivalMs: number): void {
     const driftMs = (arrivalMs - this.lastArrivalMs) * MAX_CLOCK_DRIFT_RATIO
-    this.minimumOffsetMs = Math.min(this.minimumOffsetMs + driftMs, offsetMs)
+    this.minimumOffsetMs = Math.min(this.minimumOffsetMs + driftMs, arrivalMs - sentAtMs)
     this.lastArrivalMs = arrivalMs
-    return offsetMs - this.minimumOffsetMs
+  }
+
+  /** Adds a sample, and returns how much longer than the fastest delivery it took, in ms. */
+  measureDelay(sentAtMs: number, arrivalMs: number): number {
+    this.addSample(sentAtMs, arrivalMs)
+    return arrivalMs - sentAtMs - this.minimumOffsetMs
   }
 }

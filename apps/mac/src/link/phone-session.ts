@@ -19,6 +19,7 @@ export function startPhoneSession(
   connection: PhoneConnection,
   { getSettings, onAction, onFactAlertsChange }: PhoneSessionOptions,
 ): void {
+  const proofArrivalMs = performance.now()
   const delayTracker = new DelayTracker()
   const recognizer = new GestureRecognizer({
     getSettings,
@@ -36,6 +37,8 @@ export function startPhoneSession(
     switch (message.t) {
       case 'touch':
         return handleTouch(message)
+      case 'proofTime':
+        return delayTracker.addSample(message.ts, proofArrivalMs)
       case 'touchCancel':
         return recognizer.cancelTouches()
       case 'surfaceSize':

@@ -23,6 +23,7 @@ export const phoneMessageSchema = z.discriminatedUnion('t', [
     points: z.array(touchPointSchema).min(1).max(MAX_TOUCH_POINTS),
   }),
   z.object({ t: z.literal('touchCancel') }),
+  z.object({ t: z.literal('proofTime'), ts: z.number() }),
   z.object({
     t: z.literal('surfaceSize'),
     width: surfaceDimensionSchema,

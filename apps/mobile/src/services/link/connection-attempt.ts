@@ -16,6 +16,8 @@ export interface Connection {
   channel: PhoneChannel
   /** The `status` message that completed the handshake. */
   firstMessage: MacMessage
+  /** When the phone sent its proof, by `performance.now()`. */
+  proofTimeMs: number
 }
 
 export type AttemptFailure =
@@ -28,8 +30,13 @@ interface AttemptListener {
   onFailed(failure: AttemptFailure): void
 }
 
-type AttemptState =
-  { name: 'connecting' | 'awaitingChallenge' } | { name: 'awaitingStatus'; channel: PhoneChannel }
+interface AwaitingStatusState {
+  name: 'awaitingStatus'
+  channel: PhoneChannel
+  proofTimeMs: number
+}
+
+type AttemptState = { name: 'connecting' | 'awaitingChallenge' } | AwaitingStatusState
 
 /** One socket's handshake: connecting → awaitingChallenge → awaitingStatus. */
 export class ConnectionAttempt {
@@ -70,7 +77,7 @@ export class ConnectionAttempt {
   }
 
   private handleFrame(body: Uint8Array): void {
-    if (this.state.name === 'awaitingStatus') this.handleStatus(body, this.state.channel)
+    if (this.state.name === 'awaitingStatus') this.handleStatus(body, this.state)
     else this.handleChallenge(body)
   }
 
@@ -78,16 +85,17 @@ export class ConnectionAttempt {
     const result = this.handshake.handleChallenge(body)
     if (result.outcome !== 'accepted') return this.failAttempt(result.outcome)
 
-    this.state = { name: 'awaitingStatus', channel: result.channel }
+    this.state = { name: 'awaitingStatus', channel: result.channel, proofTimeMs: performance.now() }
     this.socket.writeFrame(result.proofFrame)
   }
 
-  private handleStatus(body: Uint8Array, channel: PhoneChannel): void {
+  private handleStatus(body: Uint8Array, { channel, proofTimeMs }: AwaitingStatusState): void {
     const { message: firstMessage } = channel.decryptFrame(body)
     if (firstMessage?.t !== 'status') return this.failAttempt('unexpectedFrame')
 
     this.timeoutTimer.stop()
-    this.listener.onConnected({ address: this.address, socket: this.socket, channel, firstMessage })
+    const { address, socket } = this
+    this.listener.onConnected({ address, socket, channel, firstMessage, proofTimeMs })
   }
 
   private failAttempt(failure: AttemptFailure): void {

@@ -17,6 +17,9 @@ beforeEach(async () => {
   await fixture.startSession()
 })
 
+const getTimestamps = (type) =>
+  fixture.mac.receivedMessages.filter(({ t }) => t === type).map(({ ts }) => ts)
+
 describe('messages', () => {
   test('a message reaches the Mac synchronously', () => {
     fixture.link.send({ t: 'factAlerts', enabled: true })
@@ -52,14 +55,16 @@ describe('messages', () => {
   })
 
   test('a move that waits under backpressure is sent when the socket drains', async () => {
+    fixture.link.send(createTouchMessage({ phase: 'began' }))
     fixture.mac.socket.hasBackpressure = true
     for (const ts of [1, 2, 3]) fixture.link.send(createTouchMessage({ ts }))
     fixture.mac.socket.emitEvent('onDrain')
     await flushEvents()
-    expect(fixture.mac.receivedMessages.map(({ ts }) => ts)).toEqual([1, 3])
+    expect(getTimestamps('touch')).toEqual([0, 1, 3])
   })
 
   test('no touch from before a reconnection reaches the new session', async () => {
+    fixture.link.send(createTouchMessage({ phase: 'began' }))
     fixture.mac.socket.hasBackpressure = true
     for (const ts of [1, 2]) fixture.link.send(createTouchMessage({ ts }))
     fixture.mac.closeSocket()
@@ -67,7 +72,13 @@ describe('messages', () => {
     fixture.link.send(createTouchMessage({ ts: 3, phase: 'began' }))
     await advanceTime(1_500)
     fixture.link.send(createTouchMessage({ ts: 4, phase: 'began' }))
-    expect(fixture.mac.receivedMessages.map(({ ts }) => ts)).toEqual([1, 4])
+    expect(getTimestamps('touch')).toEqual([0, 1, 4])
+  })
+
+  test("the proof's time is sent once, on the clock of the touches", async () => {
+    await advanceTime(1_500)
+    for (const ts of [90_000, 90_008]) fixture.link.send(createTouchMessage({ ts }))
+    expect(getTimestamps('proofTime')).toEqual([88_500])
   })
 })
 

@@ -3,6 +3,7 @@ import {
   SESSION_TIMEOUT_MS,
   type MacMessage,
   type PhoneMessage,
+  type TouchMessage,
 } from '@tellpad/shared/protocol'
 import type { Connection } from './connection-attempt'
 import { MoveThrottle } from './move-throttle'
@@ -20,6 +21,7 @@ export class Session {
   private readonly throttle = new MoveThrottle((message) => this.writeMessage(message))
   private readonly pingTimer = new Timer(() => this.sendPing())
   private readonly livenessTimer = new Timer(() => this.reportLoss())
+  private hasSentProofTime = false
 
   constructor(
     private readonly connection: Connection,
@@ -35,6 +37,7 @@ export class Session {
   }
 
   sendMessage(message: PhoneMessage): void {
+    if (message.t === 'touch' && !this.hasSentProofTime) this.sendProofTime(message)
     this.throttle.sendMessage(message)
   }
 
@@ -50,6 +53,13 @@ export class Session {
     const { isAuthenticated, message } = this.connection.channel.decryptFrame(body)
     if (isAuthenticated) this.livenessTimer.start(SESSION_TIMEOUT_MS)
     if (message && message.t !== 'pong') this.listener.onMessage(message)
+  }
+
+  /** Gives the Mac a baseline for touch delays. Only a touch reveals the origin of `ts`. */
+  private sendProofTime(firstTouch: TouchMessage): void {
+    this.hasSentProofTime = true
+    const elapsedMs = performance.now() - this.connection.proofTimeMs
+    this.sendMessage({ t: 'proofTime', ts: firstTouch.ts - elapsedMs })
   }
 
   private sendPing(): void {

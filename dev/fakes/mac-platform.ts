@@ -14,6 +14,7 @@ interface FakeMacEvents {
   accessibilityPrompt: () => void
   openUrl: (url: string) => void
   showInFinder: (path: string) => void
+  closeWindow: () => void
   relaunch: () => void
   quit: () => void
 }
@@ -76,6 +77,10 @@ export class FakeMacPlatform implements MacPlatform {
 
   showInFinder(path: string): void {
     this.events.emit('showInFinder', path)
+  }
+
+  closeWindow(): void {
+    this.events.emit('closeWindow')
   }
 
   relaunchApp(): void {

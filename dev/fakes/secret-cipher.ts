@@ -7,6 +7,10 @@ export class FakeSecretCipher implements SecretCipher {
   /** False simulates a locked keychain or a denied keychain prompt. */
   isAvailable = true
 
+  isEncryptionAvailable(): boolean {
+    return this.isAvailable
+  }
+
   encryptString(plaintext: string): Buffer {
     this.assertAvailable()
     return Buffer.from(PREFIX + plaintext).reverse()

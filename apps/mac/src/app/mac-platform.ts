@@ -38,6 +38,7 @@ export interface MacPlatform {
 
   openExternalUrl(url: string): void
   showInFinder(path: string): void
+  closeWindow(): void
   relaunchApp(): void
   quitApp(): void
 }

@@ -47,12 +47,31 @@ test('an extension directory is shown in Finder', async () => {
   expect(onShowInFinder).toHaveBeenCalledWith(`${mac.platform.extensionsDirectory}/chrome`)
 })
 
-test.each(['relaunch', 'quit'])('%s reaches the platform', async (type) => {
+test.each(['closeWindow', 'relaunch', 'quit'])('%s reaches the platform', async (type) => {
   const listener = mac.recordEvents(type)
 
   await mac.sendCommand(type)
 
   expect(listener).toHaveBeenCalledTimes(1)
+})
+
+describe.each(['retryPairing', 'retryAiCredentials'])('%s', (type) => {
+  test('it relaunches the app if the keychain is unavailable', async () => {
+    const onRelaunch = mac.recordEvents('relaunch')
+    mac.platform.secretCipher.isAvailable = false
+
+    await mac.sendCommand(type)
+
+    expect(onRelaunch).toHaveBeenCalledTimes(1)
+  })
+
+  test('it keeps the app running if the keychain is available', async () => {
+    const onRelaunch = mac.recordEvents('relaunch')
+
+    await mac.sendCommand(type)
+
+    expect(onRelaunch).not.toHaveBeenCalled()
+  })
 })
 
 test('a fact check command reaches the fact checker', async () => {

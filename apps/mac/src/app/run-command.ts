@@ -12,12 +12,20 @@ function setLaunchAtLogin(isEnabled: boolean, services: MacServices, platform: M
   }
 }
 
+/** `safeStorage` asks the keychain once in a process, so only a new process can ask again. */
+function isRetryAfterKeychainFailure({ type }: WindowCommand, platform: MacPlatform): boolean {
+  const isRetry = type === 'retryPairing' || type === 'retryAiCredentials'
+  return isRetry && !platform.secretCipher.isEncryptionAvailable()
+}
+
 /** Rejects if the command's change cannot be saved. */
 export async function runCommand(
   command: WindowCommand,
   services: MacServices,
   platform: MacPlatform,
 ): Promise<void> {
+  if (isRetryAfterKeychainFailure(command, platform)) return platform.relaunchApp()
+
   switch (command.type) {
     case 'setPairingCodeVisible':
       return services.pairing.setCodeVisible(command.isVisible)
@@ -34,6 +42,8 @@ export async function runCommand(
       return setLaunchAtLogin(command.isEnabled, services, platform)
     case 'openDestination':
       return openDestination(platform, command.destination)
+    case 'closeWindow':
+      return platform.closeWindow()
     case 'relaunch':
       return platform.relaunchApp()
     case 'quit':

@@ -6,6 +6,11 @@ import type { WindowState } from './window-state'
 export interface WindowApi {
   getState(): Promise<WindowState>
   onStateChange(listener: (state: WindowState) => void): Unsubscribe
-  /** Rejects if the command is invalid or its change cannot be saved. */
+  /**
+   * Resolves when `command` has finished, so the caller must set no timeout: `saveApiKey` and
+   * `signInWithChatGpt` resolve only when the attempt succeeds, fails or is cancelled, and
+   * `factCheck.setup` then holds any failure. Rejects if `command` is invalid or its change cannot
+   * be saved.
+   */
   sendCommand(command: WindowCommand): Promise<void>
 }

@@ -21,6 +21,7 @@ export const windowCommandSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('setAlwaysTapToClick'), isEnabled: z.boolean() }),
   z.object({ type: z.literal('setLaunchAtLogin'), isEnabled: z.boolean() }),
   z.object({ type: z.literal('openDestination'), destination: destinationSchema }),
+  z.object({ type: z.literal('closeWindow') }),
   z.object({ type: z.literal('relaunch') }),
   z.object({ type: z.literal('quit') }),
   ...factCheckCommandSchema.options,

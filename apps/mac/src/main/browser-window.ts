@@ -1,6 +1,6 @@
 import { join } from 'node:path'
 import { darkColors, lightColors } from '@tellpad/shared/theme'
-import { app, BrowserWindow, nativeTheme } from 'electron'
+import { app, BrowserWindow, Menu, nativeTheme } from 'electron'
 import { WINDOW_SIZE } from '../app/window-position'
 
 /** Creates a hidden, empty window that cannot navigate, open windows or gain a permission. */
@@ -30,6 +30,11 @@ export function createBrowserWindow(): BrowserWindow {
   const { webContents } = window
   webContents.on('will-navigate', (event) => event.preventDefault())
   webContents.setWindowOpenHandler(() => ({ action: 'deny' }))
+  // Electron has no default context menu, and an API key is usually pasted.
+  webContents.on('context-menu', (_event, { isEditable }) => {
+    if (!isEditable) return
+    Menu.buildFromTemplate([{ role: 'cut' }, { role: 'copy' }, { role: 'paste' }]).popup()
+  })
 
   const { session } = webContents
   session.setPermissionRequestHandler((_webContents, _permission, respond) => respond(false))

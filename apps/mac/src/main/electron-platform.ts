@@ -1,7 +1,7 @@
 import { networkInterfaces } from 'node:os'
 import { join } from 'node:path'
 import { DEFAULT_EXTENSION_PORT } from '@tellpad/shared/fact-check'
-import { app, safeStorage, shell, systemPreferences } from 'electron'
+import { app, BrowserWindow, safeStorage, shell, systemPreferences } from 'electron'
 import type { MacPlatform } from '../app/mac-platform'
 import { OPENAI_ENDPOINTS } from '../fact-check/ai/openai-endpoints'
 import { createAppNapSetter } from '../macos/app-nap'
@@ -11,6 +11,7 @@ import { createInputDriver } from '../macos/input-driver'
 import { SYSTEM_LIBRARY_PATHS } from '../macos/library-paths'
 import { createPreferenceReader } from '../macos/preferences'
 import { selectLanAddress } from '../pairing/lan-address'
+import { relaunchApp } from './relaunch'
 
 /** A listener on every IPv4 interface keeps working when the Mac's address changes. */
 const LISTEN_HOST = '0.0.0.0'
@@ -46,10 +47,8 @@ export function createElectronPlatform(): MacPlatform {
 
     openExternalUrl: (url) => void shell.openExternal(url).catch(console.error),
     showInFinder: (path) => shell.showItemInFolder(path),
-    relaunchApp() {
-      app.relaunch()
-      app.quit()
-    },
+    closeWindow: () => BrowserWindow.getFocusedWindow()?.close(),
+    relaunchApp,
     quitApp: () => app.quit(),
   }
 }

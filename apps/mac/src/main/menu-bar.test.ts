@@ -1,7 +1,8 @@
 import { setUpApp } from '../app/test-support/app-fixture'
 import { IPC_CHANNELS } from './ipc-channels'
 import { startMenuBar } from './menu-bar'
-import { app, instances } from './test-support/electron-mock'
+import { relaunchApp } from './relaunch'
+import { app, instances, Menu } from './test-support/electron-mock'
 
 jest.mock('electron', () => jest.requireActual('./test-support/electron-mock'))
 
@@ -22,10 +23,12 @@ function emitCancelable(emitter, eventName) {
 
 beforeEach(launchMenuBar)
 
+afterEach(() => jest.clearAllMocks())
+
 describe('visibility', () => {
   test('the window opens under the icon on first run', () => {
     expect(instances.window.visibility).toBe('focused')
-    expect(instances.window.setPosition).toHaveBeenCalledWith(835, 31)
+    expect(instances.window.setBounds.mock.lastCall).toMatchObject([{ x: 835, y: 31 }])
   })
 
   test('the window stays hidden at launch once a phone has paired', async () => {
@@ -36,11 +39,22 @@ describe('visibility', () => {
     expect(instances.window.visibility).toBe('hidden')
   })
 
-  test('clicks on the icon toggle the window', () => {
-    instances.tray.emit('click')
+  test('the window opens again after a relaunch', async () => {
+    await mac.pairPhone()
+    relaunchApp()
+    const [{ args }] = app.relaunch.mock.lastCall
+    jest.replaceProperty(process, 'argv', [process.execPath, ...args])
+
+    await launchMenuBar()
+
+    expect(instances.window.visibility).toBe('focused')
+  })
+
+  test.each(['click', 'right-click'])('a %s on the icon toggles the window', (eventName) => {
+    instances.tray.emit(eventName)
     expect(instances.window.visibility).toBe('hidden')
 
-    instances.tray.emit('click')
+    instances.tray.emit(eventName)
     expect(instances.window.visibility).toBe('focused')
   })
 
@@ -61,18 +75,15 @@ describe('visibility', () => {
     expect((await mac.getPairingState()).pairingCode).toBeNull()
   })
 
-  test('a new pairing error opens the window without taking the focus', async () => {
-    instances.window.hide()
-    jest.spyOn(mac.app.phoneServer, 'listen').mockRejectedValue(new Error('listen EMFILE'))
-
-    await mac.sendCommand('resetPairing')
-
-    expect(instances.window.visibility).toBe('inactive')
-  })
-
   test('closing the window hides it', () => {
     expect(emitCancelable(instances.window, 'close')).toBe(true)
     expect(instances.window.visibility).toBe('hidden')
+  })
+
+  test('closing the window returns the keyboard focus to the previous app', () => {
+    emitCancelable(instances.window, 'close')
+
+    expect(app.hide).toHaveBeenCalledTimes(1)
   })
 
   test('the window does not cancel a quit', () => {
@@ -97,6 +108,44 @@ describe('visibility', () => {
 
     expect(instances.window.reload).toHaveBeenCalledTimes(1)
   })
+})
+
+describe('a state that needs attention', () => {
+  function causePairingError() {
+    jest.spyOn(mac.app.phoneServer, 'listen').mockRejectedValue(new Error('listen EMFILE'))
+    return mac.sendCommand('resetPairing')
+  }
+
+  test('it opens the window without taking the focus', async () => {
+    emitCancelable(instances.window, 'close')
+
+    await causePairingError()
+
+    expect(Menu.sendActionToFirstResponder).toHaveBeenCalledWith('unhideWithoutActivation')
+    expect(instances.window.visibility).toBe('inactive')
+  })
+
+  test("it centers the window, clear of a browser's toolbar popup", async () => {
+    instances.window.hide()
+
+    await causePairingError()
+
+    expect(instances.window.setBounds.mock.lastCall).toMatchObject([{ x: 540 }])
+  })
+
+  test('it does not move a window that is in use', async () => {
+    instances.window.setBounds.mockClear()
+
+    await causePairingError()
+
+    expect(instances.window.setBounds).not.toHaveBeenCalled()
+  })
+})
+
+test('a secondary click in a text field offers Paste', () => {
+  instances.window.webContents.emit('context-menu', {}, { isEditable: true })
+
+  expect(instances.contextMenu).toContainEqual({ role: 'paste' })
 })
 
 describe('isolation', () => {

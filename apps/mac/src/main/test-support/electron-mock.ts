@@ -1,15 +1,29 @@
 // Electron's binary does not run in tests. This is the part of its API that the menu bar uses.
 import { EventEmitter } from 'node:events'
 
-/** The most recently constructed tray and window, and the IPC handlers by channel. */
+/** The latest tray, window and context menu, and the IPC handlers by channel. */
 export const instances = { ipcHandlers: {} }
 
-export const app = Object.assign(new EventEmitter(), { getAppPath: () => '/app' })
+export const app = Object.assign(new EventEmitter(), {
+  getAppPath: () => '/app',
+  hide: jest.fn(),
+  relaunch: jest.fn(),
+  quit: jest.fn(),
+})
+
+export const Menu = {
+  buildFromTemplate: (template) => ({ popup: () => (instances.contextMenu = template) }),
+  sendActionToFirstResponder: jest.fn(),
+}
 
 export const nativeTheme = { shouldUseDarkColors: false }
 
+const DISPLAY = { workArea: { x: 0, y: 25, width: 1440, height: 875 } }
+
 export const screen = {
-  getDisplayMatching: () => ({ workArea: { x: 0, y: 25, width: 1440, height: 875 } }),
+  getCursorScreenPoint: () => ({ x: 0, y: 0 }),
+  getDisplayMatching: () => DISPLAY,
+  getDisplayNearestPoint: () => DISPLAY,
 }
 
 export const ipcMain = {
@@ -44,7 +58,7 @@ export class BrowserWindow extends EventEmitter {
   loadFile = jest.fn()
   reload = jest.fn()
   isDestroyed = jest.fn()
-  setPosition = jest.fn()
+  setBounds = jest.fn()
   setVisibleOnAllWorkspaces = jest.fn()
   isFocused = () => this.visibility === 'focused'
   show = () => (this.visibility = 'focused')

@@ -36,6 +36,13 @@ export const homeScenarios: Record<string, Scenario> = {
   'home-first-run-no-network': {
     changes: { ...firstRun, pairing: { ...firstPairing, lanAddress: null } },
   },
+  'home-first-connection': {
+    changes: {
+      ...firstRun,
+      pairing: SAMPLE_PAIRING,
+      phones: [{ sessionId: 1, address: '192.168.1.31', hasFactAlerts: true }],
+    },
+  },
   'home-code-on-request': { changes: { pairing: visiblePairing } },
   'home-code-longest-name': {
     changes: {
@@ -54,7 +61,7 @@ export const homeScenarios: Record<string, Scenario> = {
       pairing: { ...SAMPLE_PAIRING, macName: LONG_MAC_NAME },
       phones: [
         { sessionId: 1, address: '192.168.1.31', hasFactAlerts: true },
-        { sessionId: 2, address: 'fd12:3456:789a:1:1c2f:9aff:fe41:77b0', hasFactAlerts: false },
+        { sessionId: 2, address: '192.168.100.142', hasFactAlerts: false },
       ],
       factCheck: { requestCountToday: 1_284, dailyLimit: 5_000 },
     },

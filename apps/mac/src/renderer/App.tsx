@@ -10,12 +10,14 @@ import ApprovalDialog from './extension/ApprovalDialog'
 import Headline from './ui/Headline'
 import Toast from './ui/Toast'
 import View from './ui/View'
+import { useCloseOnEscape } from './useCloseOnEscape'
 import { useWindowState } from './useWindowState'
 import ViewRouter from './ViewRouter'
 
 export default function App({ api }: { api: WindowApi }): ReactNode {
   const state = useWindowState(api)
   const [rejection, setRejection] = useState<Explanation | null>(null)
+  useCloseOnEscape(api)
 
   async function sendCommand(command: WindowCommand): Promise<WindowState | null> {
     setRejection(null)
@@ -33,7 +35,7 @@ export default function App({ api }: { api: WindowApi }): ReactNode {
     return (
       <View title="Tellpad">
         <Headline artwork={<LinkArtwork status="failed" />} title="Tellpad isn’t responding">
-          Quit Tellpad, then open it again.
+          Press ⌘Q to quit, then open Tellpad again.
         </Headline>
       </View>
     )

@@ -37,6 +37,14 @@ test.each(['rateLimited', 'timeout', 'offline', 'serviceError'])(
   },
 )
 
+test.each(Object.keys(checkErrorExplanations))(
+  '%s does not direct the user to the window that shows it',
+  async (lastError) => {
+    await renderApp({ factCheck: { lastError } })
+    expect(getAlertText()).not.toContain('AI settings')
+  },
+)
+
 test('the AI view shows the error without a button that opens the AI view', async () => {
   await renderApp({ factCheck: { lastError: 'modelUnavailable' } }, /^AI/)
   expect(getAlertText()).toContain('That model isn’t available')

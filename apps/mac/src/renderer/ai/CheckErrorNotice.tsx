@@ -5,39 +5,35 @@ import { useSetViewName, type ViewName } from '../navigation'
 import Button from '../ui/Button'
 import Notice from '../ui/Notice'
 
-interface ErrorAction {
-  label: string
-  viewName: ViewName
-  /** Replaces shared text that directs the user to this window. */
-  nextStep?: string
+/** Replaces each shared next step that says "in Tellpad’s AI settings", which is this window. */
+const nextStepsInWindow: Partial<Record<CheckErrorCode, string>> = {
+  invalidKey: 'It may have expired or been revoked.',
+  signInExpired: 'Checks resume once you sign in.',
+  modelUnavailable: 'Switch to another model.',
+  searchUnavailable: 'Switch to a model with web search.',
+  invalidResponse: 'Try again, or switch to another model.',
+  dailyLimitReached: 'Raise the limit, or wait until tomorrow.',
 }
 
-const CHOOSE_MODEL: ErrorAction = { label: 'Choose a model', viewName: 'ai' }
-const CHANGE_ACCOUNT: ErrorAction = { label: 'Use another account', viewName: 'aiSetup' }
+interface ViewLink {
+  label: string
+  viewName: ViewName
+}
 
-/** No setting resolves the errors that are missing here. */
-const actions: Partial<Record<CheckErrorCode, ErrorAction>> = {
-  invalidKey: {
-    label: 'Enter a new key',
-    viewName: 'aiSetup',
-    nextStep: 'It may have expired or been revoked.',
-  },
-  signInExpired: {
-    label: 'Sign in again',
-    viewName: 'aiSetup',
-    nextStep: 'Checks resume once you sign in.',
-  },
+const CHOOSE_MODEL: ViewLink = { label: 'Choose a model', viewName: 'ai' }
+const CHANGE_ACCOUNT: ViewLink = { label: 'Use another account', viewName: 'aiSetup' }
+
+/** The view in which the user resolves an error. No setting resolves the other errors. */
+const viewLinks: Partial<Record<CheckErrorCode, ViewLink>> = {
+  invalidKey: { label: 'Enter a new key', viewName: 'aiSetup' },
+  signInExpired: { label: 'Sign in again', viewName: 'aiSetup' },
   noCredit: CHANGE_ACCOUNT,
   planNotEligible: CHANGE_ACCOUNT,
-  modelUnavailable: { ...CHOOSE_MODEL, nextStep: 'Switch to another model.' },
-  searchUnavailable: { ...CHOOSE_MODEL, nextStep: 'Switch to a model with web search.' },
-  invalidResponse: { ...CHOOSE_MODEL, nextStep: 'Try again, or switch to another model.' },
+  modelUnavailable: CHOOSE_MODEL,
+  searchUnavailable: CHOOSE_MODEL,
+  invalidResponse: CHOOSE_MODEL,
   refused: CHOOSE_MODEL,
-  dailyLimitReached: {
-    label: 'Raise the limit',
-    viewName: 'ai',
-    nextStep: 'Raise the limit, or wait until tomorrow.',
-  },
+  dailyLimitReached: { label: 'Raise the limit', viewName: 'ai' },
 }
 
 interface Props {
@@ -48,12 +44,12 @@ interface Props {
 export default function CheckErrorNotice({ errorCode, currentViewName }: Props): ReactNode {
   const setViewName = useSetViewName()
   const { title, nextStep } = checkErrorExplanations[errorCode]
-  const action = actions[errorCode]
+  const link = viewLinks[errorCode]
   return (
-    <Notice tone="error" title={title} nextStep={action?.nextStep ?? nextStep}>
-      {action && action.viewName !== currentViewName && (
-        <Button variant="link" onClick={() => setViewName(action.viewName)}>
-          {action.label}
+    <Notice tone="error" title={title} nextStep={nextStepsInWindow[errorCode] ?? nextStep}>
+      {link && link.viewName !== currentViewName && (
+        <Button variant="link" onClick={() => setViewName(link.viewName)}>
+          {link.label}
         </Button>
       )}
       {errorCode === 'planLimitReached' && (

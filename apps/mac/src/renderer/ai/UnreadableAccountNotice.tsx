@@ -11,7 +11,7 @@ export default function UnreadableAccountNotice(): ReactNode {
     <Notice
       tone="error"
       title="Can’t read your sign-in or key"
-      nextStep="Checks are paused. Unlock your keychain, allow Tellpad to use it, then retry."
+      nextStep="Checks are paused. Retry, and choose Always Allow if macOS asks about your keychain."
     >
       <CommandButton variant="link" command={{ type: 'retryAiCredentials' }}>
         Retry

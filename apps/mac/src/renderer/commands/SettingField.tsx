@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react'
+import { useState, type KeyboardEvent, type ReactNode } from 'react'
 import type { WindowCommand } from '../../app/window-commands'
 import TextField, { type TextFieldProps } from '../ui/TextField'
 import { useSendCommand } from './useSendCommand'
@@ -10,13 +10,13 @@ interface Props extends Pick<TextFieldProps, 'label' | 'accessory' | 'inputMode'
   parseText: (text: string) => ParsedSetting
 }
 
-/** A text field that saves on Enter or on losing the focus, and keeps text that it cannot save. */
+/** Saves on Enter or on losing the focus, and keeps text that it cannot save until Escape. */
 export default function SettingField({ savedText, parseText, ...fieldProps }: Props): ReactNode {
   const sendCommand = useSendCommand()
   const [draft, setDraft] = useState<string | null>(null)
   const [error, setError] = useState<string | null>(null)
 
-  function changeDraft(text: string): void {
+  function changeDraft(text: string | null): void {
     setDraft(text)
     setError(null)
   }
@@ -31,6 +31,14 @@ export default function SettingField({ savedText, parseText, ...fieldProps }: Pr
     }
   }
 
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (event.key === 'Enter') void saveDraft()
+    if (event.key === 'Escape' && draft !== null) {
+      event.preventDefault()
+      changeDraft(null)
+    }
+  }
+
   return (
     <TextField
       {...fieldProps}
@@ -38,9 +46,7 @@ export default function SettingField({ savedText, parseText, ...fieldProps }: Pr
       error={error}
       onChange={(event) => changeDraft(event.target.value)}
       onBlur={() => void saveDraft()}
-      onKeyDown={(event) => {
-        if (event.key === 'Enter') void saveDraft()
-      }}
+      onKeyDown={handleKeyDown}
     />
   )
 }

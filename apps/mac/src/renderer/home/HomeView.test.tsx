@@ -121,7 +121,7 @@ describe('errors', () => {
   })
 
   test.each([
-    ['secretUnreadable', 'Unlock your keychain'],
+    ['secretUnreadable', 'Always Allow'],
     ['saveFailed', 'free disk space'],
     ['listenFailed', 'Allow it in your firewall'],
   ])('%s has a next step and Retry', async (errorCode, nextStep) => {

@@ -30,8 +30,8 @@ export default function HomeView({ state }: { state: WindowState }): ReactNode {
     >
       {renderPairing(state)}
       <SetupErrors state={state} />
-      <SetupChecklist state={state} />
       {isStatusVisible && <TapToClickNotice trackpad={state.trackpad} />}
+      <SetupChecklist state={state} />
     </View>
   )
 }

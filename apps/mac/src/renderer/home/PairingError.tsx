@@ -12,12 +12,12 @@ const explanations: Record<PairingErrorCode, Explanation> = {
   secretUnreadable: {
     title: 'Can’t read the secret',
     nextStep:
-      'Unlock your keychain, allow Tellpad to use it, then retry. Or reset, and pair your phones again.',
+      'Retry, and choose Always Allow if macOS asks about your keychain. Or reset, and pair your phones again.',
   },
   saveFailed: {
     title: 'Can’t save the pairing',
     nextStep:
-      'Check that this Mac has free disk space and that your keychain is unlocked, then retry.',
+      'Check that this Mac has free disk space. Then retry, and choose Always Allow if macOS asks about your keychain.',
   },
   listenFailed: {
     title: 'Phones can’t connect',

@@ -9,7 +9,10 @@ import styles from './TrackpadSection.module.css'
 
 export default function TrackpadSection({ trackpad }: { trackpad: TrackpadState }): ReactNode {
   return (
-    <Section title="Trackpad settings in effect">
+    <Section
+      title="Trackpad settings in effect"
+      footnote="Look up, Spaces, Mission Control and App Exposé also need their shortcuts on, in System Settings › Keyboard › Keyboard Shortcuts."
+    >
       {trackpad.source === 'mac' ? (
         <Row
           icon={<Touchpad />}

@@ -19,7 +19,7 @@
   &[data-compact='true'],
   &:has(~ [data-tone]) {
     display: grid;
-    grid-template: 'heading artwork' auto 'text text' auto / minmax(0, 1fr) 148px;
+    grid-template: 'heading artwork' auto 'text text' auto / minmax(0, 1fr) 136px;
     align-content: center;
     align-items: end;
     row-gap: var(--space-2);

@@ -20,10 +20,11 @@ export default function TrackpadScreen({ macName }: { macName: string }): ReactE
   return (
     <ThemeContext value={trackpadTheme}>
       <ScreenStatusBar isHidden />
-      <TouchSurface onOpenMenu={openMenu} />
-      {hasGuides && <ZoneGuides />}
-      <StatusDot />
-      <TrackpadMessages onOpenMenu={openMenu} />
+      <TouchSurface isEnabled={!isMenuOpen} onOpenMenu={openMenu}>
+        {hasGuides && <ZoneGuides />}
+        <StatusDot />
+        <TrackpadMessages onOpenMenu={openMenu} />
+      </TouchSurface>
       {isMenuOpen && <TrackpadMenu macName={macName} onClose={() => setIsMenuOpen(false)} />}
     </ThemeContext>
   )

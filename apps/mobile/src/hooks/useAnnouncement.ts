@@ -1,9 +1,12 @@
-import { useEffect } from 'react'
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback } from 'react'
 import { AccessibilityInfo } from 'react-native'
 
-/** Makes a screen reader speak `text` on mount and whenever it changes. */
+/** Makes a screen reader speak `text` whenever it appears or changes on the focused screen. */
 export function useAnnouncement(text: string): void {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text)
-  }, [text])
+  useFocusEffect(
+    useCallback(() => {
+      AccessibilityInfo.announceForAccessibility(text)
+    }, [text]),
+  )
 }

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native'
 import { useCallback } from 'react'
 import { BackHandler, Platform } from 'react-native'
 import { useServices } from '../contexts/app-context'
+import { useAppNavigation } from '../navigation/routes'
 
 /** Android's back gesture overlaps the scroll strip, and would close the app during a scroll. */
 function ignoreBackGesture(): (() => void) | undefined {
@@ -10,14 +11,22 @@ function ignoreBackGesture(): (() => void) | undefined {
   return () => subscription.remove()
 }
 
-/** Keeps the display on and ignores Android's Back while the calling screen is focused. */
+/**
+ * While the calling screen is focused, keeps the display on, hides Android's navigation bar and
+ * ignores its Back. `navigationBarHidden` applies to the window even from a covered screen.
+ */
 export function useTrackpadMode(): void {
+  const navigation = useAppNavigation()
   const { setKeepAwake } = useServices()
   useFocusEffect(ignoreBackGesture)
   useFocusEffect(
     useCallback(() => {
       setKeepAwake(true)
-      return () => setKeepAwake(false)
-    }, [setKeepAwake]),
+      navigation.setOptions({ navigationBarHidden: true })
+      return () => {
+        setKeepAwake(false)
+        navigation.setOptions({ navigationBarHidden: false })
+      }
+    }, [navigation, setKeepAwake]),
   )
 }

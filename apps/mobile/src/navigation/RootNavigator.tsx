@@ -6,7 +6,6 @@ import HapticPreviewScreen from '../screens/HapticPreviewScreen'
 import PairedMacsScreen from '../screens/PairedMacsScreen'
 import ScanScreen from '../screens/ScanScreen'
 import SettingsScreen from '../screens/SettingsScreen'
-import { useSession } from '../contexts/app-context'
 import { useTheme } from '../theme'
 import HomeRoute from './HomeRoute'
 import type { RouteParams } from './routes'
@@ -15,7 +14,6 @@ const Stack = createNativeStackNavigator<RouteParams>()
 
 export default function RootNavigator(): ReactElement {
   const { isDark, colors } = useTheme()
-  const isTrackpadOpen = useSession((session) => session.isTrackpadOpen)
   const animation = useReducedMotion() ? 'none' : 'default'
   const navigationTheme = {
     ...DefaultTheme,
@@ -28,11 +26,7 @@ export default function RootNavigator(): ReactElement {
       <Stack.Navigator
         screenOptions={{ headerShown: false, navigationBarHidden: false, animation }}
       >
-        <Stack.Screen
-          name="Home"
-          component={HomeRoute}
-          options={{ gestureEnabled: false, navigationBarHidden: isTrackpadOpen }}
-        />
+        <Stack.Screen name="Home" component={HomeRoute} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Scan" component={ScanScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="PairedMacs" component={PairedMacsScreen} />

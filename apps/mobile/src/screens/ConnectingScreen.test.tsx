@@ -18,6 +18,16 @@ describe('with a paired Mac', () => {
     expect(screen.getByText('Finding your Mac')).toBeVisible()
   })
 
+  test('launch starts at finding, without passing through "Not connected"', () => {
+    expect(app.announcements).toEqual(['Finding your Mac'])
+  })
+
+  test('a failure behind Settings is not announced', async () => {
+    await app.pressButton('Settings')
+    await app.setLinkState('failed', 'notFound')
+    expect(app.announcements).not.toContain('Can’t find your Mac')
+  })
+
   test('it shows the handshake', async () => {
     await app.setLinkState('handshaking')
     expect(screen.getByText('Securing the link')).toBeVisible()
@@ -55,13 +65,16 @@ describe('with a paired Mac', () => {
     expect(app.services.macLink.targets).toHaveLength(2)
   })
 
-  test('Re-scan connects with the new secret', async () => {
-    const secret = encodeBase64(new Uint8Array(32).fill(9))
-    await app.setLinkState('failed', 'authRejected')
-    await app.pressButton('Re-scan')
-    await app.scanText(formatPairingCode(createSamplePayload({ secret })))
-    expect(encodeBase64(app.services.macLink.targets.at(-1).secret)).toBe(secret)
-  })
+  test.each(['wifi', 'notFound', 'authRejected', 'localNetworkDenied', 'versionMismatch'])(
+    'Re-scan after %s connects with the new secret',
+    async (reason) => {
+      const secret = encodeBase64(new Uint8Array(32).fill(9))
+      await app.setLinkState('failed', reason)
+      await app.pressButton('Re-scan')
+      await app.scanText(formatPairingCode(createSamplePayload({ secret })))
+      expect(encodeBase64(app.services.macLink.targets.at(-1).secret)).toBe(secret)
+    },
+  )
 
   test('a denied local network links to the system settings', async () => {
     await app.setLinkState('failed', 'localNetworkDenied')

@@ -6,9 +6,9 @@ import { useSession } from '../contexts/app-context'
 import type { PairedMac } from '../services/storage/pairing-storage'
 
 export default function ConnectingScreen({ mac }: { mac: PairedMac }): ReactElement {
-  const hasSession = useSession((session) => session.macId !== null)
+  const isIdle = useSession((session) => session.state === 'idle')
   const failReason = useSession((session) => session.failReason)
 
   if (failReason) return <ConnectionFailure macName={mac.name} failReason={failReason} />
-  return hasSession ? <ConnectionProgress macName={mac.name} /> : <ConnectionIdle mac={mac} />
+  return isIdle ? <ConnectionIdle mac={mac} /> : <ConnectionProgress macName={mac.name} />
 }

@@ -1,7 +1,11 @@
+import { formatPairingCode } from '@tellpad/shared/protocol'
 import { fireEvent, screen } from '@testing-library/react-native'
+import { createSamplePayload } from '../../../../dev/fakes/paired-mac'
 import { AppDriver } from '../test-support/app-driver'
 
 jest.useFakeTimers()
+
+const MS_PER_HOUR = 3_600_000
 
 let app
 beforeEach(() => {
@@ -31,6 +35,19 @@ describe('with three Macs', () => {
     await app.pressButton('Lounge')
     expect(app.services.macLink.targets.at(-1).id).toBe('lounge')
     expect(screen.getByText('Finding your Mac')).toBeVisible()
+  })
+
+  test('Connect after Cancel returns to the Mac that was tapped', async () => {
+    await app.pressButton('Lounge')
+    await app.pressButton('Cancel')
+    await app.pressButton('Connect')
+    expect(app.services.macLink.targets.map(({ id }) => id)).toEqual(['studio', 'lounge', 'lounge'])
+  })
+
+  test('"Last connected" counts from the end of a long session', async () => {
+    jest.setSystemTime(Date.now() + 5 * MS_PER_HOUR)
+    await app.setLinkState('reconnecting')
+    expect(screen.getByText('Last connected less than a minute ago')).toBeVisible()
   })
 
   test('tapping the connected Mac returns to its session', async () => {
@@ -83,9 +100,16 @@ describe('with three Macs', () => {
     expect(screen.getByText('Connected now')).toBeVisible()
   })
 
-  test('Add Mac opens Scan', async () => {
+  test('Add Mac keeps the session while scanning', async () => {
     await app.pressButton('Add Mac')
-    expect(screen.getByText('Scan the code')).toBeVisible()
+    expect(app.services.macLink.state).toBe('connected')
+  })
+
+  test('Add Mac connects to the scanned Mac', async () => {
+    await app.pressButton('Add Mac')
+    await app.scanText(formatPairingCode(createSamplePayload({ id: 'kitchen', name: 'Kitchen' })))
+    expect(app.services.macLink.targets.at(-1).id).toBe('kitchen')
+    expect(screen.getByText('Finding your Mac')).toBeVisible()
   })
 })
 
@@ -114,6 +138,11 @@ describe('an unreadable record', () => {
   test('offers a re-scan', async () => {
     await app.pressButton('Unknown Mac')
     expect(screen.getByText('Scan the code')).toBeVisible()
+  })
+
+  test('keeps its notice after another Mac connects', async () => {
+    await app.acceptConnection()
+    expect(screen.getByRole('alert')).toHaveTextContent(/Update Tellpad, or pair it again/)
   })
 
   test('can be deleted', async () => {

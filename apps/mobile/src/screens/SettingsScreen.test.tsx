@@ -85,6 +85,17 @@ describe('opened from the Trackpad', () => {
     await app.pressButton('Trackpad introduction')
     expect(screen.getByText('This is your trackpad')).toBeVisible()
   })
+
+  test.each([
+    ['the link has failed', () => app.setLinkState('failed', 'notFound')],
+    [
+      'the Mac lacks its permission',
+      () => app.receiveMessage({ t: 'status', accessibility: false }),
+    ],
+  ])('it says that the introduction is deferred while %s', async (_description, blockTrackpad) => {
+    await blockTrackpad()
+    expect(screen.getByText('Shows once your Mac is ready')).toBeVisible()
+  })
 })
 
 describe('with unreadable settings', () => {

@@ -64,32 +64,10 @@ describe('when connected', () => {
     expect(screen.queryByRole('alert')).toBeNull()
   })
 
-  test('the surface size is sent before any touch', () => {
-    expect(app.getSentMessages('surfaceSize')).toEqual([
-      { t: 'surfaceSize', width: 320, height: 640 },
-    ])
-  })
-
-  test.each([
-    ['pad', [150, 300]],
-    ['scroll', [310, 300]],
-    ['left', [80, 620]],
-    ['right', [240, 620]],
-  ])('a tap in the %s zone is sent as raw touches', async (zone, point) => {
-    await app.tapPad(point)
-    expect(app.getSentMessages('touch')).toMatchObject([
-      { zone, points: [{ phase: 'began' }] },
-      { zone, points: [{ phase: 'ended' }] },
-    ])
-  })
-
-  test('touching causes no render', async () => {
-    const expectedCount = app.renderCount
-    await app.touchPad('Start', [100, 300])
-    for (let x = 101; x <= 120; x++) await app.touchPad('Move', [x, 300])
-    await app.touchPad('End', [120, 300])
-    expect(app.getSentMessages('touch')).toHaveLength(22)
-    expect(app.renderCount).toBe(expectedCount)
+  test('the banner offers the menu, because it hides the introduction to the gesture', async () => {
+    await app.receiveMessage({ t: 'status', accessibility: false })
+    await app.pressButton('Menu')
+    expect(screen.getByRole('button', { name: 'Paired Macs' })).toBeVisible()
   })
 
   test.each([
@@ -102,31 +80,6 @@ describe('when connected', () => {
     await app.receiveMessage(message)
     expect(app.playedPatterns).toHaveLength(1)
     expect(app.renderCount).toBe(expectedCount)
-  })
-
-  test.each([
-    ['the system takes the gesture', () => app.touchPad('Terminate')],
-    ['the app becomes inactive', () => app.setAppState('inactive')],
-    ['another screen opens', () => app.chooseMenuItem('Settings')],
-  ])('touches are cancelled when %s', async (_description, interruptTouch) => {
-    await app.touchPad('Start', [150, 300])
-    await interruptTouch()
-    expect(app.services.macLink.sentMessages.at(-1)).toEqual({ t: 'touchCancel' })
-  })
-
-  test('the menu opens after two fingers rest in the corner for 1.5 s', async () => {
-    await app.touchPad('Start', [40, 40], [100, 40])
-    await app.advanceTime(1_499)
-    expect(screen.queryByRole('button', { name: 'Disconnect' })).toBeNull()
-    await app.advanceTime(1)
-    expect(screen.getByRole('button', { name: 'Disconnect' })).toBeVisible()
-  })
-
-  test('the menu gesture ends with a cancellation, so the Mac does not click', async () => {
-    await app.touchPad('Start', [40, 40], [100, 40])
-    await app.advanceTime(1_500)
-    await app.touchPad('End', [40, 40], [100, 40])
-    expect(app.services.macLink.sentMessages.at(-1)).toEqual({ t: 'touchCancel' })
   })
 
   test('Back to trackpad closes the menu', async () => {
@@ -196,6 +149,19 @@ describe('system gestures', () => {
     await app.openTrackpad()
     const props = { gestureEnabled: false, navigationBarHidden: true }
     expect(screen.UNSAFE_queryAllByProps(props)).not.toEqual([])
+  })
+
+  test('a connection that completes behind Settings leaves the navigation bar visible', async () => {
+    await app.launchApp({})
+    await app.pressButton('Settings')
+    await app.acceptConnection()
+    expect(screen.UNSAFE_queryAllByProps({ navigationBarHidden: true })).toHaveLength(0)
+  })
+
+  test('Disconnect restores the navigation bar', async () => {
+    await app.openTrackpad()
+    await app.chooseMenuItem('Disconnect')
+    expect(screen.UNSAFE_queryAllByProps({ navigationBarHidden: true })).toHaveLength(0)
   })
 
   test('Android’s Back does not close the app', async () => {

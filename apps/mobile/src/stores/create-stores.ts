@@ -4,7 +4,7 @@ import type { LinkState } from '../services/link/types'
 import { PairingStorage } from '../services/storage/pairing-storage'
 import type { Services } from '../services/types'
 import { createPairedMacsStore, type PairedMacsStore } from './paired-macs-store'
-import { createSessionStore, type SessionStore } from './session-store'
+import { createSessionStore, type SessionState, type SessionStore } from './session-store'
 import { createSettingsStore, type SettingsStore } from './settings-store'
 
 export interface Stores {
@@ -40,6 +40,11 @@ export function createStores(services: Services): Stores {
     if (message.t === 'status') session.setState({ macAccessibilityGranted: message.accessibility })
   }
 
+  function recordSessionEnd(current: SessionState, { macId, state }: SessionState): void {
+    const hasEnded = state === 'connected' && current.state !== 'connected'
+    if (hasEnded && macId !== null) pairedMacs.getState().recordConnection(macId)
+  }
+
   function startStores(): () => void {
     const unsubscribers = [
       macLink.onState(handleLinkState),
@@ -47,9 +52,10 @@ export function createStores(services: Services): Stores {
       settings.subscribe((current, previous) => {
         if (current.settings.factAlerts !== previous.settings.factAlerts) sendFactAlerts()
       }),
+      session.subscribe(recordSessionEnd),
     ]
-    const [lastUsedMac] = pairedMacs.getState().macs
-    if (lastUsedMac) session.getState().connectToMac(lastUsedMac.id)
+    const { macId, connectToMac } = session.getState()
+    if (macId !== null) connectToMac(macId)
     void pairingStorage.deleteOrphanedSecrets()
 
     return () => {

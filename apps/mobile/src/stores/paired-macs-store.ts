@@ -15,7 +15,8 @@ interface Pairings {
 export interface PairedMacsState extends Pairings {
   /** Rejects if the pairing cannot be saved. */
   pairMac: (payload: PairingPayload) => Promise<void>
-  recordConnection: (macId: string, address: SocketAddress) => void
+  /** Sets the Mac's `lastConnectedAt` to now, and its address hint to `address` if given. */
+  recordConnection: (macId: string, address?: SocketAddress) => void
   deleteMac: (macId: string) => Promise<void>
 }
 
@@ -25,22 +26,25 @@ function getLastUseTime(mac: PairedMac): number {
   return Date.parse(mac.lastConnectedAt ?? mac.createdAt)
 }
 
+function createPairings(macs: PairedMac[], unreadableIds: string[]): Pairings {
+  return { macs, unreadableIds, problem: unreadableIds.length > 0 ? 'loadFailed' : null }
+}
+
 function loadPairings(storage: PairingStorage): Pairings {
   try {
     const { macs, unreadableIds } = storage.loadPairings()
     macs.sort((first, second) => getLastUseTime(second) - getLastUseTime(first))
-    return { macs, unreadableIds, problem: unreadableIds.length > 0 ? 'loadFailed' : null }
+    return createPairings(macs, unreadableIds)
   } catch {
     return { macs: [], unreadableIds: [], problem: 'loadFailed' }
   }
 }
 
 function omitMac({ macs, unreadableIds }: Pairings, macId: string): Pairings {
-  return {
-    macs: macs.filter((mac) => mac.id !== macId),
-    unreadableIds: unreadableIds.filter((id) => id !== macId),
-    problem: null,
-  }
+  return createPairings(
+    macs.filter((mac) => mac.id !== macId),
+    unreadableIds.filter((id) => id !== macId),
+  )
 }
 
 function prependMac(pairings: Pairings, mac: PairedMac): Pairings {
@@ -57,10 +61,15 @@ export function createPairedMacsStore(storage: PairingStorage): PairedMacsStore 
       set(prependMac(get(), mac))
     },
 
-    recordConnection: (macId, { host, port }) => {
+    recordConnection: (macId, address) => {
       const mac = get().macs.find(({ id }) => id === macId)
       if (!mac) return
-      const updatedMac = { ...mac, hostHint: host, port, lastConnectedAt: new Date().toISOString() }
+      const updatedMac = {
+        ...mac,
+        hostHint: address?.host ?? mac.hostHint,
+        port: address?.port ?? mac.port,
+        lastConnectedAt: new Date().toISOString(),
+      }
       set(prependMac(get(), updatedMac))
       try {
         storage.saveMac(updatedMac)

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { FailReason, LinkState, MacLink } from '../services/link/types'
-import type { PairingStorage } from '../services/storage/pairing-storage'
+import type { PairedMac, PairingStorage } from '../services/storage/pairing-storage'
 import type { PairedMacsStore } from './paired-macs-store'
 
 export type SessionFailReason = FailReason | 'secretMissing'
@@ -13,7 +13,6 @@ const PROMPTED_FAIL_REASONS: SessionFailReason[] = [
 ]
 
 interface Session {
-  macId: string | null
   state: LinkState['state']
   failReason: SessionFailReason | null
   macAccessibilityGranted: boolean
@@ -22,7 +21,6 @@ interface Session {
 }
 
 const IDLE_SESSION: Session = {
-  macId: null,
   state: 'idle',
   failReason: null,
   macAccessibilityGranted: true,
@@ -30,6 +28,8 @@ const IDLE_SESSION: Session = {
 }
 
 export interface SessionState extends Session {
+  /** The Mac of the current session, or of the last one while `state` is `idle`. */
+  macId: string | null
   /** Ends any session and starts one with `macId`. */
   connectToMac: (macId: string) => void
   /** Starts the session's connection again if it has failed. An open Trackpad stays open. */
@@ -39,6 +39,12 @@ export interface SessionState extends Session {
 }
 
 export type SessionStore = StoreApi<SessionState>
+
+/** Launch connects to `lastUsedMac` after the first render, which must not show `idle`. */
+function createInitialSession(lastUsedMac?: PairedMac): Session & Pick<SessionState, 'macId'> {
+  if (!lastUsedMac) return { ...IDLE_SESSION, macId: null }
+  return { ...IDLE_SESSION, macId: lastUsedMac.id, state: 'discovering' }
+}
 
 export function createSessionStore(
   macLink: MacLink,
@@ -74,7 +80,7 @@ export function createSessionStore(
     })
 
     return {
-      ...IDLE_SESSION,
+      ...createInitialSession(pairedMacs.getState().macs[0]),
 
       connectToMac: (macId) => {
         get().disconnectFromMac()

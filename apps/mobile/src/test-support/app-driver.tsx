@@ -1,10 +1,11 @@
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native'
 import { createNanoEvents } from 'nanoevents'
 import { Profiler } from 'react'
-import { AppState, Dimensions } from 'react-native'
+import { AccessibilityInfo, AppState, Dimensions } from 'react-native'
 import { storeSampleMac } from '../../../../dev/fakes/paired-mac'
 import { createFakePhoneServices } from '../../../../dev/fakes/phone-services'
 import App from '../App'
+import { TouchDispatcher } from './touch-dispatcher'
 
 /** The size of the safe-area mock's frame. */
 const WINDOW = { width: 320, height: 640, scale: 2, fontScale: 1 }
@@ -12,7 +13,10 @@ const WINDOW = { width: 320, height: 640, scale: 2, fontScale: 1 }
 /** Operates the rendered app as a user would, and its fakes as the outside world would. */
 export class AppDriver {
   renderCount = 0
+  /** Every text that a screen reader was asked to speak, oldest first. */
+  announcements = []
   appStateEvents = createNanoEvents()
+  touchDispatcher = new TouchDispatcher()
 
   constructor(overrides = {}) {
     this.services = createFakePhoneServices({
@@ -34,6 +38,7 @@ export class AppDriver {
   async launchApp(...macs) {
     for (const mac of macs) await storeSampleMac(this.services, mac)
     Dimensions.set({ window: WINDOW })
+    AccessibilityInfo.announceForAccessibility = (text) => this.announcements.push(text)
     AppState.currentState = 'active'
     AppState.addEventListener = (type, listener) => ({
       remove: this.appStateEvents.on(type, listener),
@@ -85,23 +90,15 @@ export class AppDriver {
     )
   }
 
-  /** Sends the responder event `phase`, with one finger at each `[x, y]` of `points`. */
-  touchPad(phase, ...points) {
-    const changedTouches = points.map(([pageX, pageY], identifier) => ({
-      identifier,
-      pageX,
-      pageY,
-    }))
-    const touches = phase === 'End' ? [] : changedTouches
-    const nativeEvent = { timestamp: performance.now(), touches, changedTouches }
-    return act(async () =>
-      fireEvent(screen.getByLabelText('Trackpad'), `responder${phase}`, { nativeEvent }),
-    )
+  /** Takes the `phase` and `points` of `TouchDispatcher.dispatchTouches`. */
+  touchPad(phase, points) {
+    const surface = screen.getByLabelText('Trackpad')
+    return act(async () => this.touchDispatcher.dispatchTouches(surface, phase, points))
   }
 
   async tapPad(point = [150, 300]) {
-    await this.touchPad('Start', point)
-    await this.touchPad('End', point)
+    await this.touchPad('Start', { 0: point })
+    await this.touchPad('End', { 0: point })
   }
 
   scanText(text) {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { useSession } from '../../contexts/app-context'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import Button from '../ui/Button'
 import Card from '../ui/Card'
 import ScreenHeading from '../ui/ScreenHeading'
@@ -11,6 +12,8 @@ import LinkIllustration from './illustrations/LinkIllustration'
 export default function ConnectionProgress({ macName }: { macName: string }): ReactElement {
   const isMacFound = useSession((session) => session.state === 'handshaking')
   const disconnectFromMac = useSession((session) => session.disconnectFromMac)
+  const title = isMacFound ? 'Securing the link' : 'Finding your Mac'
+  useAnnouncement(title)
 
   return (
     <ScreenLayout
@@ -20,7 +23,7 @@ export default function ConnectionProgress({ macName }: { macName: string }): Re
     >
       <ScreenHeading
         overline={macName}
-        title={isMacFound ? 'Securing the link' : 'Finding your Mac'}
+        title={title}
         description="Keep it awake, with Tellpad running."
       />
       <Card>

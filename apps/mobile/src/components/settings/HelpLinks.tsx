@@ -9,7 +9,9 @@ import LinkRow from '../ui/LinkRow'
 
 export default function HelpLinks(): ReactElement {
   const navigation = useAppNavigation()
-  const isTrackpadOpen = useSession((session) => session.isTrackpadOpen)
+  const isMacReady = useSession(
+    (session) => session.state === 'connected' && session.macAccessibilityGranted,
+  )
   const showIntroduction = useSettings((state) => state.showIntroduction)
 
   function openIntroduction(): void {
@@ -22,13 +24,12 @@ export default function HelpLinks(): ReactElement {
       <LinkRow
         leading={<Icon glyph={Vibrate} />}
         title="Try haptics"
-
         onPress={() => navigation.navigate('HapticPreview')}
       />
       <LinkRow
         leading={<Icon glyph={Pointer} />}
         title="Trackpad introduction"
-        description={isTrackpadOpen ? undefined : 'Shows once you’re connected'}
+        description={isMacReady ? undefined : 'Shows once your Mac is ready'}
         onPress={openIntroduction}
       />
     </Card>

@@ -20,13 +20,14 @@ export default function TrackpadMessages({
   const isAccessibilityGranted = useSession((session) => session.macAccessibilityGranted)
   const retryConnection = useSession((session) => session.retryConnection)
   const isIntroductionVisible = useSettings((state) => state.isIntroductionVisible)
+  const menuButton = <Button variant="secondary" label="Menu" icon={Menu} onPress={onOpenMenu} />
 
   if (failReason) {
     const { title, steps } = FAILURE_CONTENT[failReason]
     const buttons = (
       <>
         <Button variant="secondary" label="Reconnect" icon={RotateCw} onPress={retryConnection} />
-        <Button variant="secondary" label="Menu" icon={Menu} onPress={onOpenMenu} />
+        {menuButton}
       </>
     )
     return (
@@ -37,7 +38,7 @@ export default function TrackpadMessages({
   }
   if (!isAccessibilityGranted) {
     return (
-      <PadOverlay isMenuCornerClear>
+      <PadOverlay buttons={menuButton}>
         <PadMessage
           icon={ShieldAlert}
           title="Your Mac needs Accessibility permission"

@@ -16,6 +16,7 @@ const LAYOUT_SCENES =
 export const DEVICES: Device[] = [
   { name: '320x568', ...SMALL_PHONE },
   { name: '390x844', viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+  { name: 'medium-text', ...SMALL_PHONE, fontScale: 1.235, scenePattern: LAYOUT_SCENES },
   { name: 'large-text', ...SMALL_PHONE, fontScale: 2, scenePattern: LAYOUT_SCENES },
   {
     name: 'landscape',

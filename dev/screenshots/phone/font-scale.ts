@@ -1,14 +1,11 @@
 import { Dimensions } from 'react-native'
-
-/** Like both phone platforms, the emulation scales large type less than body text. */
-const LARGE_TYPE_SIZE_PX = 24
-const MAX_LARGE_TYPE_SCALE = 1.5
+import { MAX_FONT_SCALE, MAX_TITLE_FONT_SCALE, textStyles } from '../../../apps/mobile/src/theme'
 
 function scaleText(element: HTMLElement, fontScale: number): void {
   const style = getComputedStyle(element)
   const fontSize = parseFloat(style.fontSize)
-  const scale =
-    fontSize < LARGE_TYPE_SIZE_PX ? fontScale : Math.min(fontScale, MAX_LARGE_TYPE_SCALE)
+  const isTitle = fontSize >= textStyles.compactTitle.fontSize
+  const scale = Math.min(fontScale, isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE)
   element.style.lineHeight = `${parseFloat(style.lineHeight) * scale}px`
   element.style.fontSize = `${fontSize * scale}px`
   element.dataset.scaled = ''

@@ -51,6 +51,8 @@ const openTrackpad = [launchApp, acceptConnection, pressButton('Got it')]
 const openMenu: Step[] = [...openTrackpad, (phone) => phone.holdMenuCorner()]
 const openPairedMacs = [launchApp, pressButton('Paired Macs')]
 const deleteStudio = [swipeLeft(STUDIO.name), pressButton(`Delete ${STUDIO.name}`)]
+const waitForRowToClose: Step = (phone) =>
+  phone.page.getByRole('button', { name: `Delete ${STUDIO.name}` }).waitFor({ state: 'hidden' })
 
 const createUnpairedScene = (...steps: Step[]): Scene => ({ steps })
 const createPairedScene = (...steps: Step[]): Scene => ({ macs: [STUDIO], steps })
@@ -137,7 +139,7 @@ export const SCENES: Record<string, Scene> = {
   },
   'paired-macs-confirm': {
     macs: ALL_MACS,
-    steps: [...openPairedMacs, acceptConnection, ...deleteStudio],
+    steps: [...openPairedMacs, acceptConnection, ...deleteStudio, waitForRowToClose],
   },
   'paired-macs-delete-failed': createPairedScene(
     changeFakes((fakes) => fakes.secretStorage.failingMethods.add('deleteSecret')),

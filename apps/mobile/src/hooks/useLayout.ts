@@ -1,7 +1,8 @@
 import { useWindowDimensions } from 'react-native'
 
 const COMPACT_HEIGHT_PT = 700
-const LARGE_FONT_SCALE = 1.35
+/** Includes Android's 1.3 step, at which the Trackpad's zone labels no longer fit. */
+const LARGE_FONT_SCALE = 1.25
 
 interface Layout {
   isLandscape: boolean

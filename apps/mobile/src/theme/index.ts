@@ -25,10 +25,16 @@ export const trackpadTheme: Theme = {
   },
 }
 
+/** Dark in both colour schemes. Muted text would be unreadable over a bright camera image. */
+export const cameraTheme: Theme = {
+  isDark: true,
+  colors: { ...darkColors, textMuted: darkColors.text },
+}
+
 export const scrimColors = {
   dialog: `${palette.black}99`,
-  /** Dark enough that muted text keeps its contrast over a white camera image. */
-  camera: `${palette.ink950}d9`,
+  /** Keeps text above a contrast of 4.5:1 over a white camera image. */
+  camera: `${palette.ink950}a8`,
 }
 
 /** A screen's content: full width on a phone, and a centred column on a tablet. */
@@ -38,6 +44,11 @@ export const columnStyle: ViewStyle = {
   maxWidth: 560,
   paddingHorizontal: sizes.screenMargin,
 }
+
+/** iOS scales text up to 3.57 times, at which one word is wider than a button. */
+export const MAX_FONT_SCALE = 2
+/** Above this scale, one word of a title is wider than a small phone. */
+export const MAX_TITLE_FONT_SCALE = 1.5
 
 export const textStyles = {
   title: { fontSize: 32, lineHeight: 36, fontWeight: '800', letterSpacing: -1 },

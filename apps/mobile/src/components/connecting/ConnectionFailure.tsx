@@ -31,7 +31,13 @@ export default function ConnectionFailure({ macName, failReason }: Props): React
     openSettings: { label: 'Open Settings', icon: Settings, onPress: openSystemSettings },
   }
   const buttons = actions.map((action, index) => (
-    <Button key={action} variant={index === 0 ? 'primary' : 'secondary'} {...buttonProps[action]} />
+    <Button
+      key={action}
+      variant={index === 0 ? 'primary' : 'secondary'}
+      // Of three buttons, the two secondary ones share a row.
+      isFullWidth={actions.length === 3 ? index === 0 : undefined}
+      {...buttonProps[action]}
+    />
   ))
 
   return (

@@ -1,14 +1,16 @@
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import { Circle, Path, Rect } from 'react-native-svg'
 import { palette, useTheme } from '../../theme'
+import CrossFigure from '../illustrations/CrossFigure'
 import IllustrationLayer from '../illustrations/IllustrationLayer'
+import PadlockFigure from '../illustrations/PadlockFigure'
 
-/** A camera. `children` are drawn in front of it. */
-export default function ScanIllustration({ children }: { children: ReactNode }): ReactElement {
+/** A camera, with `badge` beside it. */
+export default function ScanIllustration({ badge }: { badge: 'padlock' | 'cross' }): ReactElement {
   const { colors } = useTheme()
   return (
     <IllustrationLayer>
-      <Circle cx={232} cy={120} r={112} fill={colors.yellow} />
+      <Circle cx={248} cy={108} r={104} fill={colors.yellow} />
       <Rect x={25} y={83} width={222} height={154} rx={23} fill={colors.background} />
       <Path
         d="M48 90h44l16-26h56l16 26h44a16 16 0 0 1 16 16v108a16 16 0 0 1-16 16H48a16 16 0 0 1-16-16V106a16 16 0 0 1 16-16Z"
@@ -28,7 +30,15 @@ export default function ScanIllustration({ children }: { children: ReactNode }):
       />
       <Circle cx={136} cy={158} r={20} fill={palette.black} />
       <Circle cx={150} cy={144} r={7} fill={palette.paper100} />
-      {children}
+      {badge === 'padlock' ? (
+        <PadlockFigure
+          color={colors.red}
+          shackleColor={palette.ink900}
+          transform="translate(288 174) scale(2.3)"
+        />
+      ) : (
+        <CrossFigure transform="translate(286 194) scale(2.1)" />
+      )}
     </IllustrationLayer>
   )
 }

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import type { CodeError } from '../../hooks/useCodePairing'
 import { useLayout } from '../../hooks/useLayout'
 import { useSafeAreaPadding } from '../../hooks/useSafeAreaPadding'
-import { columnStyle, darkTheme, scrimColors, spacing, ThemeContext } from '../../theme'
+import { cameraTheme, columnStyle, scrimColors, spacing, ThemeContext } from '../../theme'
 import AppText from '../ui/AppText'
 import BackBar from '../ui/BackBar'
 import Icon from '../ui/Icon'
@@ -40,23 +40,24 @@ interface Props {
   children: ReactNode
 }
 
-/** Dark in both colour schemes, so that its text is readable over any camera image. */
 export default function ScanOverlay({ isAsking, codeError, children }: Props): ReactElement {
   const { isLandscape } = useLayout()
   const { paddingTop, paddingRight, paddingBottom, paddingLeft } = useSafeAreaPadding()
-  const panelStyle = [styles.panel, isLandscape && styles.landscapePanel]
+  const panelStyle = [styles.scrim, styles.panel, isLandscape && styles.landscapePanel]
 
   return (
-    <ThemeContext value={darkTheme}>
+    <ThemeContext value={cameraTheme}>
       <View style={styles.screen}>
         <ScreenStatusBar />
         <View style={StyleSheet.absoluteFill}>{children}</View>
+        <View style={[styles.scrim, { paddingTop, paddingRight, paddingLeft }]}>
+          <BackBar />
+        </View>
         <ScrollView
           bounces={false}
           contentContainerStyle={[styles.panels, isLandscape && styles.row]}
         >
-          <View style={[panelStyle, { paddingTop, paddingLeft }]}>
-            <BackBar />
+          <View style={[panelStyle, { paddingLeft }]}>
             <View style={styles.text}>
               <ScreenHeading overline="Pair" {...(isAsking ? ASKING_HEADING : LIVE_HEADING)} />
             </View>
@@ -80,11 +81,12 @@ export default function ScanOverlay({ isAsking, codeError, children }: Props): R
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: darkTheme.colors.background },
+  screen: { flex: 1, backgroundColor: cameraTheme.colors.background },
   panels: { flexGrow: 1 },
   row: { flexDirection: 'row' },
-  panel: { flexGrow: 1, backgroundColor: scrimColors.camera },
-  landscapePanel: { flexBasis: 0 },
+  scrim: { backgroundColor: scrimColors.camera },
+  panel: { flexGrow: 1 },
+  landscapePanel: { flexBasis: 0, justifyContent: 'center' },
   text: { ...columnStyle, paddingVertical: spacing[3] },
   // Tall enough for a notice, so that the viewfinder does not move when one appears.
   footer: { flexGrow: 1, justifyContent: 'center', minHeight: 136 },

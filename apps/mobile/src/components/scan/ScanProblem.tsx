@@ -2,8 +2,6 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import Settings from 'lucide-react-native/icons/settings'
 import type { ReactElement } from 'react'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
-import CrossFigure from '../illustrations/CrossFigure'
-import PadlockFigure from '../illustrations/PadlockFigure'
 import SecretMissingIllustration from '../illustrations/SecretMissingIllustration'
 import BackBar from '../ui/BackBar'
 import Button from '../ui/Button'
@@ -14,22 +12,14 @@ import ScanIllustration from './ScanIllustration'
 
 const PROBLEM_CONTENT = {
   denied: {
-    illustration: (
-      <ScanIllustration>
-        <PadlockFigure color="red" transform="translate(296 174) scale(2.3)" />
-      </ScanIllustration>
-    ),
+    illustration: <ScanIllustration badge="padlock" />,
     title: 'Camera access is off',
     description: 'Tellpad only uses the camera to read the code on your Mac. Nothing is saved.',
     steps: ['Open Tellpad in Settings', 'Allow the camera and return'],
     button: { label: 'Open Settings', icon: Settings },
   },
   unavailable: {
-    illustration: (
-      <ScanIllustration>
-        <CrossFigure transform="translate(292 194) scale(2.1)" />
-      </ScanIllustration>
-    ),
+    illustration: <ScanIllustration badge="cross" />,
     title: 'No camera available',
     description: 'Pairing needs a working camera to read the code on your Mac.',
     steps: ['Close other camera apps', 'Check it isn’t restricted'],

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { Text, type TextProps } from 'react-native'
-import { textStyles, useTheme, type ColorName } from '../../theme'
+import { MAX_FONT_SCALE, textStyles, useTheme, type ColorName } from '../../theme'
 
 interface Props extends TextProps {
   variant: keyof typeof textStyles
@@ -9,5 +9,11 @@ interface Props extends TextProps {
 
 export default function AppText({ variant, color = 'text', style, ...props }: Props): ReactElement {
   const { colors } = useTheme()
-  return <Text style={[textStyles[variant], { color: colors[color] }, style]} {...props} />
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[textStyles[variant], { color: colors[color] }, style]}
+      {...props}
+    />
+  )
 }

@@ -17,10 +17,18 @@ interface Props {
   /** Left out on compact screens, where two buttons share a row. */
   icon?: LucideIcon
   variant?: keyof typeof VARIANT_COLORS
+  /** By default, true except on compact screens. */
+  isFullWidth?: boolean
   onPress: () => void
 }
 
-export default function Button({ label, icon, variant = 'primary', onPress }: Props): ReactElement {
+export default function Button({
+  label,
+  icon,
+  variant = 'primary',
+  isFullWidth,
+  onPress,
+}: Props): ReactElement {
   const { colors } = useTheme()
   const { isCompact } = useLayout()
   const { fill, border, content } = VARIANT_COLORS[variant]
@@ -31,6 +39,7 @@ export default function Button({ label, icon, variant = 'primary', onPress }: Pr
       onPress={onPress}
       style={({ pressed }) => [
         styles.button,
+        (isFullWidth ?? !isCompact) && styles.fullWidth,
         { backgroundColor: colors[fill], borderColor: colors[border] },
         pressed && styles.pressed,
       ]}
@@ -56,6 +65,7 @@ const styles = StyleSheet.create({
     borderWidth: sizes.borderWidth,
     borderRadius: radii.control,
   },
+  fullWidth: { width: '100%' },
   pressed: { opacity: 0.7 },
   label: { flexShrink: 1, textAlign: 'center' },
 })

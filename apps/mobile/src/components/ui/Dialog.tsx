@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   },
   panel: {
     flexGrow: 0,
-    width: '88%',
+    width: '82%',
     maxWidth: MAX_WIDTH_PT,
     marginVertical: spacing[3],
     borderWidth: sizes.borderWidth,

@@ -9,7 +9,7 @@ export interface RowProps extends Omit<PressableProps, 'children' | 'style'> {
   titleColor?: ColorName
   description?: string
   descriptionColor?: ColorName
-  /** An icon. It gives way to large text. */
+  /** An icon. It is omitted at large text sizes. */
   leading: ReactNode
   trailing?: ReactNode
   /** Drawn behind the content. */

@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useLayout } from '../../hooks/useLayout'
-import { spacing } from '../../theme'
+import { MAX_TITLE_FONT_SCALE, spacing } from '../../theme'
 import AppText from './AppText'
-
-/** Above this scale, one word of a title is wider than a small phone. */
-const MAX_TITLE_FONT_SCALE = 1.5
 
 interface Props {
   overline: string

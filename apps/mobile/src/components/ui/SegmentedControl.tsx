@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useLayout } from '../../hooks/useLayout'
 import { radii, sizes, spacing, useTheme } from '../../theme'
 import AppText from './AppText'
+
+const TRACK_PADDING_PT = 2
+/** The narrowest window in which the labels fit in one row, at a font scale of 1. */
+const MIN_SINGLE_ROW_WIDTH_PT = 310
 
 interface Props<Value> {
   label: string
@@ -18,7 +22,9 @@ export default function SegmentedControl<Value extends string>({
   onSelect,
 }: Props<Value>): ReactElement {
   const { colors } = useTheme()
-  const { hasLargeText } = useLayout()
+  const { isCompact } = useLayout()
+  const { width, fontScale } = useWindowDimensions()
+  const hasTwoColumns = width < MIN_SINGLE_ROW_WIDTH_PT * fontScale
 
   return (
     <View
@@ -36,9 +42,9 @@ export default function SegmentedControl<Value extends string>({
             onPress={() => onSelect(option.value)}
             style={({ pressed }) => [
               styles.segment,
-              hasLargeText && styles.halfWidth,
-              { borderColor: colors.inset },
-              isSelected && { backgroundColor: colors.text },
+              !isCompact && styles.equalWidth,
+              hasTwoColumns && styles.halfWidth,
+              { backgroundColor: isSelected ? colors.text : colors.inset },
               pressed && styles.pressed,
             ]}
           >
@@ -53,19 +59,21 @@ export default function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.control },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: TRACK_PADDING_PT,
+    borderRadius: radii.control,
+  },
   segment: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: sizes.minTouchTarget,
     minHeight: sizes.minTouchTarget,
-    padding: spacing[2],
-    // Insets the selection within the track without shrinking the touch target.
-    borderWidth: sizes.borderWidth,
-    borderRadius: radii.control,
+    paddingVertical: spacing[2],
+    borderRadius: radii.control - TRACK_PADDING_PT,
   },
-
-  halfWidth: { minWidth: '49%' },
+  equalWidth: { flexBasis: 0 },
+  halfWidth: { flexBasis: '49%' },
   pressed: { opacity: 0.6 },
 })

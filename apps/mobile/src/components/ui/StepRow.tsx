@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check'
 import type { ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useLayout } from '../../hooks/useLayout'
-import { spacing, useTheme, type ColorName } from '../../theme'
+import { MAX_FONT_SCALE, spacing, useTheme, type ColorName } from '../../theme'
 import AppText from './AppText'
 import Icon from './Icon'
 
@@ -25,7 +25,7 @@ export default function StepRow({ number, text, status }: Props): ReactElement {
   const { colors } = useTheme()
   const { isCompact } = useLayout()
   const colorNames = STATUS_COLORS[status]
-  const size = MARKER_SIZE_PT * useWindowDimensions().fontScale
+  const size = MARKER_SIZE_PT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE)
   const markerShape = { width: size, height: size, borderRadius: size / 2 }
 
   return (

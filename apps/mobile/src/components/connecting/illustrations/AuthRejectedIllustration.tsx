@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { Circle, G, Path } from 'react-native-svg'
-import { useTheme } from '../../../theme'
+import { palette, useTheme } from '../../../theme'
 import IllustrationLayer from '../../illustrations/IllustrationLayer'
 import PadlockFigure from '../../illustrations/PadlockFigure'
 
@@ -10,7 +10,11 @@ export default function AuthRejectedIllustration(): ReactElement {
   return (
     <IllustrationLayer>
       <Circle cx={246} cy={120} r={112} fill={colors.yellow} />
-      <PadlockFigure color="red" transform="translate(252 116) scale(3)" />
+      <PadlockFigure
+        color={colors.red}
+        shackleColor={palette.ink900}
+        transform="translate(252 116) scale(3)"
+      />
       <Circle cx={44} cy={150} r={30} stroke={colors.blue} strokeWidth={22} />
       <Path d="M76 139h40l-9 8 10 6-8 8H76Z" fill={colors.blue} />
       <G transform="translate(122 150) rotate(28)">

@@ -40,7 +40,7 @@ export default function LinkIllustration({ phase }: { phase: LinkPhase }): React
         <PhoneFigure transform="translate(8 84) scale(0.66)" />
         <LaptopFigure transform="translate(180 116) scale(1.26)">
           {phase === 'handshaking' ? (
-            <PadlockFigure color="blue" />
+            <PadlockFigure color={colors.blue} shackleColor={colors.text} />
           ) : (
             <CursorFigure color={isIdle ? 'divider' : 'text'} />
           )}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { Circle, Path } from 'react-native-svg'
-import { useTheme } from '../../../theme'
+import { palette, useTheme } from '../../../theme'
 import CrossFigure from '../../illustrations/CrossFigure'
 import DottedPath from '../../illustrations/DottedPath'
 import IllustrationLayer from '../../illustrations/IllustrationLayer'
@@ -14,10 +14,7 @@ export default function NotFoundIllustration(): ReactElement {
     <IllustrationLayer>
       <Circle cx={258} cy={110} r={102} fill={colors.blue} />
       <Path d="M276 28a32 32 0 1 0 34 44 27 27 0 0 1-34-44Z" fill={colors.yellow} />
-      <Path
-        d="M204 62l6 6-6 6-6-6ZM230 36l4 4-4 4-4-4ZM330 84l4 4-4 4-4-4Z"
-        fill={colors.onAccent}
-      />
+      <Path d="M204 62l6 6-6 6-6-6ZM230 36l4 4-4 4-4-4ZM330 84l4 4-4 4-4-4Z" fill={palette.white} />
       <DottedPath d="M88 178H190" />
       <PhoneFigure transform="translate(4 93) scale(0.62)" />
       <LaptopFigure transform="translate(180 116) scale(1.26)">

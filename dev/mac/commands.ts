@@ -9,17 +9,22 @@ import type { MacStandIn } from './mac-stand-in'
 const settingNames = Object.keys(DEFAULT_TRACKPAD_SETTINGS) as (keyof TrackpadSettings)[]
 
 /** Accepts any subset of the settings, each with the type of its default. */
-const settingsSchema = z.strictObject(
-  Object.fromEntries(
-    settingNames.map((name) => {
-      const typeName = typeof DEFAULT_TRACKPAD_SETTINGS[name]
-      return [
-        name,
-        z.custom((value) => typeof value === typeName, `Expected a ${typeName}`).optional(),
-      ]
-    }),
-  ),
-)
+const settingsSchema = z
+  .strictObject(
+    Object.fromEntries(
+      settingNames.map((name) => {
+        const typeName = typeof DEFAULT_TRACKPAD_SETTINGS[name]
+        return [
+          name,
+          z.custom((value) => typeof value === typeName, `Expected a ${typeName}`).optional(),
+        ]
+      }),
+    ),
+  )
+  .extend({
+    secondaryClickCorner: z.enum(['off', 'left', 'right']).optional(),
+    threeFingerHorizontalSwipe: z.enum(['off', 'pages', 'spaces']).optional(),
+  })
 
 export const commandSchema = z.discriminatedUnion('command', [
   z.object({ command: z.literal('sendMessage'), message: macMessageSchema }),

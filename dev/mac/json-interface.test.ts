@@ -66,9 +66,16 @@ test('rotateSecret invalidates the old secret', async () => {
   await expect(connectRawPhone(payload)).rejects.toThrow('rejected')
 })
 
-test('an invalid command is reported with its cause, and later commands still run', async () => {
-  writeCommand({ command: 'setSettings', settings: { tapToClick: 'no' } })
-  expect(String(await once(child.stderr, 'data'))).toContain('settings.tapToClick')
+test.each([
+  ['tapToClick', 'no'],
+  ['threeFingerHorizontalSwipe', 'space'],
+])('the invalid setting %s: %j is reported by name', async (name, value) => {
+  writeCommand({ command: 'setSettings', settings: { [name]: value } })
+  expect(String(await once(child.stderr, 'data'))).toContain(`settings.${name}`)
+})
+
+test('a command after an invalid one still runs', async () => {
+  writeCommand({ command: 'unknown' })
   writeCommand({ command: 'startServer' })
   expect((await readEvent()).event).toBe('listening')
 })

@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto'
+import { on } from 'node:events'
+import { emitKeypressEvents } from 'node:readline'
+import { styleText } from 'node:util'
 import { formatPairingCode, type MacMessage, type VerdictLevel } from '@tellpad/shared/protocol'
 import { renderUnicodeCompact } from 'uqr'
 import { executeCommand, type Command } from './commands'
@@ -24,12 +27,20 @@ const KEY_BINDINGS: Record<string, [label: string, createCommand: () => Command]
   r: ['rotate the secret', () => ({ command: 'rotateSecret' })],
 }
 
+/** Sets both colours, because a light terminal theme would invert the code. */
+function printQrCode(text: string): void {
+  for (const line of renderUnicodeCompact(text, { border: 2 }).split('\n')) {
+    console.log(styleText(['whiteBright', 'bgBlack'], line))
+  }
+}
+
+/** The code comes last, so that a short terminal scrolls the keys away first. */
 function printPairingCode(standIn: MacStandIn): void {
   const payload = standIn.getPayload()
-  console.log(renderUnicodeCompact(formatPairingCode(payload), { border: 2 }))
-  console.log(`${payload.name} is listening on ${payload.host}:${payload.port}\n`)
   for (const [key, [label]] of Object.entries(KEY_BINDINGS)) console.log(`  ${key}  ${label}`)
   console.log('  q  quit\n')
+  console.log(`${payload.name} is listening on ${payload.host}:${payload.port}`)
+  printQrCode(formatPairingCode(payload))
 }
 
 /** Prints the QR code and each action, and takes single-key commands until a quit key. */
@@ -37,15 +48,17 @@ export async function runTerminalInterface(standIn: MacStandIn): Promise<void> {
   standIn.onAction((action) => console.log(JSON.stringify(action)))
   printPairingCode(standIn)
   if (process.stdin.isTTY) process.stdin.setRawMode(true)
+  emitKeypressEvents(process.stdin)
 
-  for await (const keys of process.stdin.setEncoding('utf8') as AsyncIterable<string>) {
-    for (const key of keys.toLowerCase()) {
-      if (QUIT_KEYS.includes(key)) return
-      const binding = KEY_BINDINGS[key]
-      if (!binding) continue
-      const [label, createCommand] = binding
-      console.log(`> ${label}`)
-      await executeCommand(standIn, createCommand(), () => printPairingCode(standIn))
-    }
+  for await (const [character] of on(process.stdin, 'keypress', { close: ['end'] })) {
+    // An arrow key or another escape sequence has no character.
+    const key = (character as string | undefined)?.toLowerCase() ?? ''
+    if (QUIT_KEYS.includes(key)) break
+    const binding = KEY_BINDINGS[key]
+    if (!binding) continue
+    const [label, createCommand] = binding
+    console.log(`> ${label}`)
+    await executeCommand(standIn, createCommand(), () => printPairingCode(standIn))
   }
+  process.stdin.destroy()
 }

@@ -14,12 +14,10 @@ export interface HapticSettings {
 const CLAIM_REPEAT_INTERVAL_MS = 10_000
 /** Click and gesture vibrations are dropped until this long after a fact alert's last pulse. */
 const ALERT_PRIORITY_MS = 100
-/** Far more claims than a reader can rest on in CLAIM_REPEAT_INTERVAL_MS. */
-const MAX_TRACKED_CLAIMS = 256
 
 /** Decides which of the Mac's messages vibrate the phone. It never delays a vibration. */
 export class HapticPlayer {
-  /** The time of each claim's last alert, oldest first. Times are from `performance.now()`. */
+  /** The claims that must stay silent, and when each vibrated. Times are from `performance.now()`. */
   private readonly alertTimeMsByClaimId = new Map<string, number>()
   private feedbackResumeTimeMs = -Infinity
 
@@ -41,11 +39,12 @@ export class HapticPlayer {
 
   playVerdict(level: VerdictLevel, claimId: string): void {
     const nowMs = performance.now()
-    if (!this.isAlertEnabled(level) || this.hasRecentAlert(claimId, nowMs)) return
+    this.removeExpiredClaims(nowMs)
+    if (!this.isAlertEnabled(level) || this.alertTimeMsByClaimId.has(claimId)) return
 
     const pattern = VERDICT_PATTERNS[level]
     this.engine.playPattern(pattern)
-    this.recordAlert(claimId, nowMs)
+    this.alertTimeMsByClaimId.set(claimId, nowMs)
     this.feedbackResumeTimeMs = Math.max(
       this.feedbackResumeTimeMs,
       nowMs + getPatternDurationMs(pattern) + ALERT_PRIORITY_MS,
@@ -57,19 +56,9 @@ export class HapticPlayer {
     return factAlerts && (level !== 'true' || vibrateOnCorrect)
   }
 
-  private hasRecentAlert(claimId: string, nowMs: number): boolean {
-    const alertTimeMs = this.alertTimeMsByClaimId.get(claimId)
-    return alertTimeMs !== undefined && nowMs - alertTimeMs < CLAIM_REPEAT_INTERVAL_MS
-  }
-
-  private recordAlert(claimId: string, nowMs: number): void {
-    // Deleting first moves the claim to the end of the map's insertion order.
-    this.alertTimeMsByClaimId.delete(claimId)
-    this.alertTimeMsByClaimId.set(claimId, nowMs)
-
-    for (const oldestClaimId of this.alertTimeMsByClaimId.keys()) {
-      if (this.alertTimeMsByClaimId.size <= MAX_TRACKED_CLAIMS) break
-      this.alertTimeMsByClaimId.delete(oldestClaimId)
+  private removeExpiredClaims(nowMs: number): void {
+    for (const [claimId, alertTimeMs] of this.alertTimeMsByClaimId) {
+      if (nowMs - alertTimeMs >= CLAIM_REPEAT_INTERVAL_MS) this.alertTimeMsByClaimId.delete(claimId)
     }
   }
 }

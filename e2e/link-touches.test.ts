@@ -18,6 +18,13 @@ test('a tap clicks, and the click vibration comes back', async () => {
   expect(messages).toEqual([{ t: 'haptic', kind: 'click' }])
 })
 
+test("a session's first tap clicks after an idle second", async () => {
+  await fixture.advanceTimeWithDelivery(1_000)
+  await fixture.tapPad()
+  await fixture.waitForDelivery()
+  expect(fixture.getButtonStates()).toEqual(['down', 'up'])
+})
+
 test('every move of 120 Hz input with ±2 ms jitter moves the cursor', async () => {
   const moveCount = 48
   screen.landFinger(0, 200, 200)

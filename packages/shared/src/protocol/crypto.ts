@@ -29,7 +29,7 @@ interface StreamCipher {
 }
 
 /** The part of `node:crypto` that react-native-quick-crypto also implements. */
-export interface NodeCryptoApi {
+interface NodeCryptoApi {
   randomBytes(byteCount: number): Uint8Array
   createHmac(
     algorithm: 'sha256',

@@ -20,7 +20,7 @@ export function encodeFrame(...bodyParts: Uint8Array[]): Uint8Array {
   return concatBytes(encodeUint32(bodyLength), ...bodyParts)
 }
 
-export interface DecodedChunk {
+interface DecodedChunk {
   /** The bodies of the frames that the chunk completed, in order. */
   bodies: Uint8Array[]
   /** True if an invalid length follows `bodies`. The caller must close the connection. */

@@ -13,7 +13,7 @@ import { deriveSessionKeys, type MacIdentity, type SessionKeys } from './session
 /** The Mac validates 120 messages a second, so it compiles their schema. */
 const FROM_PHONE = { ...PHONE_TO_MAC, schema: z.compile(PHONE_TO_MAC.schema) }
 
-export type MacHandshakeResult =
+type MacHandshakeResult =
   /** Send `replyFrame`, and pass the next frame to the same handshake. */
   | { outcome: 'challenged'; replyFrame: Uint8Array }
   /** Send `replyFrame`, then close the connection. */

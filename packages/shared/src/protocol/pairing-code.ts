@@ -29,7 +29,7 @@ const newerPayloadSchema = z.object({
 
 export type PairingPayload = z.infer<typeof pairingPayloadSchema>
 
-export type PairingCodeResult =
+type PairingCodeResult =
   { outcome: 'valid'; payload: PairingPayload } | { outcome: 'invalid' | 'newerVersion' }
 
 /** Parses any text that a QR code can hold. It never throws. */

@@ -5,7 +5,7 @@ import { encodeHandshakeFrame, handshakeMessageSchema } from './handshake-messag
 import { MAC_TO_PHONE, PHONE_TO_MAC, SecureChannel, type PhoneChannel } from './secure-channel'
 import { deriveSessionKeys, type MacIdentity } from './session-keys'
 
-export type ChallengeResult =
+type ChallengeResult =
   /** Send `proofFrame`. The session is connected once `channel` decrypts a `status` message. */
   | { outcome: 'accepted'; proofFrame: Uint8Array; channel: PhoneChannel }
   | { outcome: 'otherMac' | 'rejected' | 'versionMismatch' | 'unexpectedFrame' }

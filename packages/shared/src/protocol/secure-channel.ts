@@ -26,7 +26,7 @@ export const MAC_TO_PHONE: Direction<MacMessage> = {
   schema: macMessageSchema,
 }
 
-export interface DecryptedFrame<Message> {
+interface DecryptedFrame<Message> {
   /** False for a short, forged, replayed or reflected frame, which does not count for liveness. */
   isAuthenticated: boolean
   /** Null if the frame is to be dropped: unauthenticated, or an unknown or invalid message. */

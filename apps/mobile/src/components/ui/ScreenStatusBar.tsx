@@ -1,15 +1,20 @@
-import { useIsFocused } from '@react-navigation/native'
-import type { ReactElement } from 'react'
-import { StatusBar } from 'react-native'
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback } from 'react'
+import { useAppNavigation } from '../../navigation/routes'
 import { useTheme } from '../../theme'
 
-/** Screens lower in the stack stay mounted, so only the focused one may set the status bar. */
-export default function ScreenStatusBar({
-  isHidden = false,
-}: {
-  isHidden?: boolean
-}): ReactElement | null {
-  const { isDark } = useTheme()
-  if (!useIsFocused()) return null
-  return <StatusBar hidden={isHidden} barStyle={isDark ? 'light-content' : 'dark-content'} />
+/**
+ * Matches the status bar to the surrounding theme, while its screen is focused. It sets screen
+ * options because React Native's `StatusBar` relies on iOS calls that are deprecated.
+ */
+export default function ScreenStatusBar({ isHidden = false }: { isHidden?: boolean }): null {
+  const navigation = useAppNavigation()
+  const statusBarStyle = useTheme().isDark ? 'light' : 'dark'
+  useFocusEffect(
+    useCallback(
+      () => navigation.setOptions({ statusBarHidden: isHidden, statusBarStyle }),
+      [navigation, isHidden, statusBarStyle],
+    ),
+  )
+  return null
 }

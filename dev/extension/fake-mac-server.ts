@@ -1,12 +1,12 @@
-import { once } from 'node:events'
-import type { AddressInfo } from 'node:net'
+import { createServer } from 'node:http'
 import {
   extensionMessageSchema,
   type CheckerMessage,
   type ExtensionMessage,
+  type RestMessage,
 } from '@tellpad/shared/fact-check'
 import { WebSocketServer } from 'ws'
-import type { RestMessage } from '../../apps/extension/src/messages'
+import { closeServer, listenOnLoopback } from '../../apps/mac/src/fact-check/loopback'
 import { waitUntil } from '../wait-until'
 
 export const READY_STATUS: CheckerMessage = { t: 'status', pauseReason: null, checkAhead: true }
@@ -25,7 +25,8 @@ export interface FakeMacServer {
 }
 
 export async function startFakeMacServer(): Promise<FakeMacServer> {
-  const server = new WebSocketServer({ host: '127.0.0.1', port: 0 })
+  const httpServer = createServer()
+  const server = new WebSocketServer({ server: httpServer })
   const messages: ExtensionMessage[] = []
   let greeting: CheckerMessage | null = READY_STATUS
 
@@ -44,10 +45,9 @@ export async function startFakeMacServer(): Promise<FakeMacServer> {
       if (message.t === 'ping') sendMessage({ t: 'pong' })
     })
   })
-  await once(server, 'listening')
 
   return {
-    port: (server.address() as AddressInfo).port,
+    port: await listenOnLoopback(httpServer, 0),
     messages,
     sendMessage,
     setGreeting(message) {
@@ -63,7 +63,7 @@ export async function startFakeMacServer(): Promise<FakeMacServer> {
     },
     close() {
       sendMessage(null)
-      server.close()
+      void closeServer(httpServer)
     },
   }
 }

@@ -1,6 +1,4 @@
-import { once } from 'node:events'
-import { createServer } from 'node:http'
-import type { AddressInfo } from 'node:net'
+import { startHttpServer } from '../ai/http-server'
 
 export interface PageServer {
   /** Returns the URL at which `html` is served. `hostname` must resolve to loopback. */
@@ -9,22 +7,19 @@ export interface PageServer {
 }
 
 export async function startPageServer(): Promise<PageServer> {
-  const pages = new Map<string | undefined, string>()
-  const server = createServer((request, response) => {
+  const pages = new Map<string, string>()
+  const server = await startHttpServer(({ url }, response) => {
     response.setHeader('Content-Type', 'text/html; charset=utf-8')
-    response.end(pages.get(request.url))
+    response.end(pages.get(url.pathname))
   })
-  await once(server.listen(0, '127.0.0.1'), 'listening')
 
   return {
     addPage(html, hostname) {
-      const path = `/pages/${pages.size}`
-      pages.set(path, `<!doctype html>${html}`)
-      return `http://${hostname}:${(server.address() as AddressInfo).port}${path}`
+      const url = new URL(`/pages/${pages.size}`, server.origin)
+      url.hostname = hostname
+      pages.set(url.pathname, `<!doctype html>${html}`)
+      return url.href
     },
-    close() {
-      server.closeAllConnections()
-      server.close()
-    },
+    close: () => void server.close(),
   }
 }

@@ -1,5 +1,4 @@
-import type { CheckErrorCode, Verdict } from '@tellpad/shared/fact-check'
-import type { RestMessage } from '../../../apps/extension/src/messages'
+import type { CheckErrorCode, RestMessage, Verdict } from '@tellpad/shared/fact-check'
 import { moveCursorToText, waitForOverlay } from '../../extension/page-inspector'
 import type { Scenario, ScenarioContext } from './scenario'
 
@@ -79,7 +78,7 @@ export const cardScenarios: Record<string, Scenario> = {
   'card-long-text': createVerdictScenario(
     {
       correction: 'The wall is long, but it is no wider than a motorway. '.repeat(3),
-      sources: Array.from({ length: 5 }, (_, index) => ({
+      sources: Array.from({ length: 3 }, (_, index) => ({
         title: 'A complete history of what can and cannot be seen from space, with photographs',
         url: `https://example.org/${index}`,
       })),

@@ -93,4 +93,5 @@ export type Verdict = z.infer<typeof verdictSchema>
 export type PauseReason = z.infer<typeof pauseReasonSchema>
 export type CheckErrorCode = z.infer<typeof checkErrorCodeSchema>
 export type ExtensionMessage = z.infer<typeof extensionMessageSchema>
+export type RestMessage = Extract<ExtensionMessage, { t: 'rest' }>
 export type CheckerMessage = z.infer<typeof checkerMessageSchema>

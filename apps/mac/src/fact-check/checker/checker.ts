@@ -1,12 +1,10 @@
 import { createHash, createHmac, randomBytes } from 'node:crypto'
-import type { ExtensionMessage, Paragraph } from '@tellpad/shared/fact-check'
+import type { Paragraph, RestMessage } from '@tellpad/shared/fact-check'
 import type { SentenceVerdicts } from '../ai/types'
 import type { FactCheckOptions } from '../types'
 import type { RequestGate } from './request-gate'
 import { RequestScheduler } from './request-scheduler'
 import type { CheckerClient, CheckJob, CheckOutcome } from './types'
-
-export type RestMessage = Extract<ExtensionMessage, { t: 'rest' }>
 
 /** The sentence on which the cursor rests. The Mac has one cursor, however many browsers connect. */
 interface Rest {

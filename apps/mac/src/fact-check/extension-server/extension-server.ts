@@ -3,8 +3,8 @@ import {
   EXTENSION_PROTOCOL_VERSION,
   type CheckerMessage,
   type ExtensionMessage,
+  type RestMessage,
 } from '@tellpad/shared/fact-check'
-import type { RestMessage } from '../checker/checker'
 import type { CheckerClient } from '../checker/types'
 import type { ApprovalRequest, ExtensionStatus } from '../types'
 import type { ApprovedTokens } from './approved-tokens'

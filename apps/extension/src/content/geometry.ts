@@ -17,6 +17,24 @@ export function containsPoint(rects: Rect[], { x, y }: Point): boolean {
   )
 }
 
+export function containsRect(outer: Rect, inner: Rect): boolean {
+  return (
+    outer.left <= inner.left &&
+    inner.right <= outer.right &&
+    outer.top <= inner.top &&
+    inner.bottom <= outer.bottom
+  )
+}
+
+export function getCenter({ left, top, right, bottom }: Rect): Point {
+  return { x: (left + right) / 2, y: (top + bottom) / 2 }
+}
+
+/** Negative for the intersection of two rectangles that do not touch. */
+export function getShortestSide({ left, top, right, bottom }: Rect): number {
+  return Math.min(right - left, bottom - top)
+}
+
 export function inflateRect({ left, top, right, bottom }: Rect, dx: number, dy: number): Rect {
   return { left: left - dx, top: top - dy, right: right + dx, bottom: bottom + dy }
 }

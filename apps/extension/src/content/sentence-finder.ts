@@ -4,6 +4,7 @@ import type { Point } from './geometry'
 import { PageSentence } from './page-sentence'
 import type { PageParagraph, ParagraphStore } from './paragraph-store'
 import type { FlatTree } from './text/flat-tree'
+import { isCovered } from './text/layers'
 import { lookUpText, type TextLookup } from './text/text-lookup'
 
 export interface SentenceMatch {
@@ -39,9 +40,19 @@ export class SentenceFinder {
       return this.store.addParagraph(sentences.map((span) => new PageSentence(pieces, span)))
     }
     const paragraph = addParagraph(segmentation.paragraph)
-    const nextParagraphs = segmentation.nextParagraphs.map(addParagraph)
+    const nextParagraphs = this.takeUntilCovered(segmentation.nextParagraphs.map(addParagraph))
     const sentence = paragraph.sentences[segmentation.sentenceIndex]
     return sentence ? { sentence, paragraph, nextParagraphs } : null
+  }
+
+  /** A cover, such as a paywall, may continue below the viewport, where no hit test finds it. */
+  private takeUntilCovered(paragraphs: PageParagraph[]): PageParagraph[] {
+    const coveredIndex = paragraphs.findIndex(({ sentences }) => {
+      const ranges = sentences.flatMap((sentence) => sentence.createRanges())
+      // A hit test is slow on a large page, so only the two ends are tested.
+      return [ranges.at(0), ranges.at(-1)].some((range) => range && isCovered(range, this.tree))
+    })
+    return coveredIndex === -1 ? paragraphs : paragraphs.slice(0, coveredIndex)
   }
 
   /** Resolves with null if a later request replaces this one. */

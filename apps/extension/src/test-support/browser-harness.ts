@@ -10,6 +10,8 @@ export const VIEWPORT = { width: 800, height: 600 }
 export const CLAIM = 'The wall is visible from the Moon.'
 
 const PAGE_STYLE = '<style>body { margin: 40px; font: 18px/30px serif }</style>'
+/** A point on the first line of text, given `PAGE_STYLE`. */
+export const FIRST_LINE = { x: 70, y: 55 }
 
 /** One browser serves a whole test file. Importing this module adds the hooks that fill it in. */
 export const harness = {}

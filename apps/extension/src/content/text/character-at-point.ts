@@ -1,7 +1,7 @@
 import { containsPoint, type Point } from '../geometry'
 import type { FlatTree } from './flat-tree'
+import { isOpaque } from './layers'
 import { createTextRange, getLineRects } from './text-ranges'
-import { isTransparent } from './visibility'
 
 /** The character at `node.data[offset]`. */
 export interface TextPosition {
@@ -12,7 +12,6 @@ export interface TextPosition {
 const MAX_SEARCHED_LAYER_COUNT = 4
 const MAX_SEARCHED_CHILD_COUNT = 100
 const MAX_SEARCHED_TEXT_LENGTH = 20_000
-const OPAQUE_ELEMENT_SELECTOR = 'img, video, canvas, svg, iframe, input, textarea, select, :modal'
 
 function isTextAtPoint(node: Text, start: number, end: number, point: Point): boolean {
   if (start < 0 || end > node.length) return false
@@ -66,12 +65,6 @@ function searchChildren(parent: Node, point: Point): TextPosition | null {
 
 function isSearchableText(node: Node): node is Text {
   return node instanceof Text && node.length <= MAX_SEARCHED_TEXT_LENGTH && /\S/.test(node.data)
-}
-
-function isOpaque(element: Element): boolean {
-  const { backgroundColor, backgroundImage } = getComputedStyle(element)
-  const hasBackground = !isTransparent(backgroundColor) || backgroundImage !== 'none'
-  return hasBackground || element.matches(OPAQUE_ELEMENT_SELECTOR)
 }
 
 /** Finds text that has no caret position, such as text under a link that covers its whole card. */

@@ -1,5 +1,9 @@
+/** These editors show their text in ordinary elements, and take input through a hidden field. */
+const CODE_EDITOR_SELECTOR = '.monaco-editor, .CodeMirror, .ace_editor, .xterm'
+
 const CONTROL_SELECTOR = `input, textarea, select, button, nav, [role=textbox], [role=searchbox],
-  [role=combobox], [role=navigation], [role=menu], [role=menubar], [role=tablist], [role=toolbar]`
+  [role=combobox], [role=navigation], [role=menu], [role=menubar], [role=tablist], [role=toolbar],
+  ${CODE_EDITOR_SELECTOR}`
 
 /** Ruby readings, struck-out text, and embedded content, whose children are only a fallback. */
 const OMITTED_SELECTOR = `rt, rp, del, s, [role=doc-noteref],

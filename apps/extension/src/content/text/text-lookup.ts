@@ -13,7 +13,7 @@ const BACKWARD_LENGTH = MAX_PARAGRAPH_LENGTH + 100
 const FORWARD_LENGTH = BACKWARD_LENGTH + MAX_PARAGRAPH_LENGTH
 
 const MAX_WINDOW_NODE_COUNT = 5_000
-const MAX_LOOK_AHEAD_NODE_COUNT = 250
+const MAX_LOOK_AHEAD_NODE_COUNT = 1_000
 
 /** The look-ahead skips headings and labels, which have no sentence punctuation. */
 const PROSE = /\p{Sentence_Terminal}(?![\dA-Za-z])|(\S\s*){120}/u

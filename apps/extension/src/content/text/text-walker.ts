@@ -1,37 +1,12 @@
 import { LINE_BREAK } from '../../messages'
 import type { TextPosition } from './character-at-point'
-import { getElementRole, type ElementRole } from './element-role'
+import type { ElementRole } from './element-role'
 import type { Direction, FlatTree } from './flat-tree'
 import { sliceTextNode, type TextPiece } from './text-pieces'
-import { getPageRect, isTextLegible, measureClipping, type Clipping } from './visibility'
+import { createStyledElement, isTextVisible, type StyledElement } from './visibility'
 
 /** Every visited node gives a token, so that a reader can bound its work by counting them. */
 export type TextToken = TextPiece | 'boundary' | 'none'
-
-interface StyledElement {
-  element: Element
-  style: CSSStyleDeclaration
-  role: ElementRole
-  clipping: Clipping
-}
-
-function styleElement(element: Element, parentClipping: Clipping): StyledElement {
-  const style = getComputedStyle(element)
-  const { display } = style
-  const hasBlockBox = display !== 'inline' && display !== 'contents' && display !== 'none'
-  return {
-    element,
-    style,
-    role: getElementRole(element, style, display),
-    clipping: hasBlockBox
-      ? measureClipping(element, style, parentClipping.clipRect)
-      : parentClipping,
-  }
-}
-
-function hasVisibleText({ style, clipping }: StyledElement): boolean {
-  return clipping.isBoxVisible && isTextLegible(style)
-}
 
 const ELEMENT_TOKENS: Record<ElementRole, TextToken> = {
   inline: 'none',
@@ -52,21 +27,21 @@ export class TextWalker {
     private readonly start: TextPosition,
     ancestors: Element[],
   ) {
-    const pageClipping = { clipRect: getPageRect(), isBoxVisible: true }
     for (const element of ancestors.toReversed()) {
-      this.ancestors.push(styleElement(element, this.ancestors.at(-1)?.clipping ?? pageClipping))
+      this.ancestors.push(createStyledElement(element, this.ancestors.at(-1)))
     }
   }
 
   isStartVisible(): boolean {
     const parent = this.ancestors.at(-1)
-    const isOpaque = this.ancestors.every(({ style }) => style.opacity !== '0')
-    return parent !== undefined && isOpaque && hasVisibleText(parent)
+    return parent !== undefined && isTextVisible(this.start.node, parent)
   }
 
   *walk(direction: Direction): Generator<TextToken, void> {
     const stack = [...this.ancestors]
-    yield* sliceTextNode(this.start.node, stack.at(-1), direction, this.start.offset)
+    const startParent = stack.at(-1)
+    if (!startParent) return
+    yield* sliceTextNode(this.start.node, startParent, direction, this.start.offset)
 
     /** Null before the first child of `parent`. */
     let previous: Node | null = this.start.node
@@ -79,14 +54,17 @@ export class TextWalker {
       if (!node) {
         stack.pop()
         previous = parent.element
-        if (parent.role !== 'inline') yield 'boundary'
+        if (parent.role === 'inline') continue
+        // The text around a fixed element, such as a dialog, lies behind it.
+        if (parent.style.position === 'fixed') return
+        yield 'boundary'
       } else if (node instanceof Element) {
-        const child = styleElement(node, parent.clipping)
+        const child = createStyledElement(node, parent)
         yield ELEMENT_TOKENS[child.role]
         if (child.role !== 'inline' && child.role !== 'block') continue
         stack.push(child)
         previous = null
-      } else if (node instanceof Text && node.length > 0 && hasVisibleText(parent)) {
+      } else if (node instanceof Text && node.length > 0 && isTextVisible(node, parent)) {
         yield* sliceTextNode(node, parent, direction)
       } else {
         yield 'none'

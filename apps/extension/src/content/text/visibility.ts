@@ -1,62 +1,60 @@
-import { intersectRects, type Rect } from '../geometry'
-import { isPositioned } from './element-role'
+import { measureClipping, MIN_LEGIBLE_SIZE_PX, NO_CLIPPING, type Clipping } from './clipping'
+import { blendBackground, getPageBackground, hasContrast, type Background } from './colors'
+import { getElementRole, type ElementRole } from './element-role'
+import { hasContrastWithLayers } from './layers'
 
-const MIN_LEGIBLE_SIZE_PX = 4
-const OFF_SCREEN_INDENT_PX = -999
-const TRANSPARENT_COLOR = /^rgba\(.*, 0\)$|\/ 0\)$/
-const EMPTY_CLIP_PATH = /^(inset\((50|100)%|circle\(0(px|%))/
+const MIN_LEGIBLE_OPACITY = 0.1
+const MAX_LEGIBLE_BLUR_PX = 1.5
+const BLUR_RADIUS = /blur\(([\d.]+)px/
 
-export interface Clipping {
-  /** The area in which the element's descendants can be seen. */
-  clipRect: Rect
-  /** False if the element's own box is clipped away, collapsed or off the page. */
-  isBoxVisible: boolean
+/** An element, with all that it and its ancestors do to the visibility of its text. */
+export interface StyledElement {
+  element: Element
+  style: CSSStyleDeclaration
+  role: ElementRole
+  clipping: Clipping
+  background: Background
+  isFadedOrBlurred: boolean
 }
 
-const EMPTY_RECT: Rect = { left: 0, top: 0, right: 0, bottom: 0 }
-
-/** The area that the user can reach by scrolling vertically. */
-export function getPageRect(): Rect {
-  return { left: 0, top: -window.scrollY, right: window.innerWidth, bottom: Infinity }
+function isFadedOrBlurred({ opacity, filter }: CSSStyleDeclaration): boolean {
+  const blurRadiusPx = Number(BLUR_RADIUS.exec(filter)?.[1] ?? 0)
+  return Number(opacity) < MIN_LEGIBLE_OPACITY || blurRadiusPx > MAX_LEGIBLE_BLUR_PX
 }
 
-export function isTransparent(color: string): boolean {
-  return TRANSPARENT_COLOR.test(color)
-}
-
-/** Measures a block-level `element` against the `clipRect` of its parent. */
-export function measureClipping(
+/** `parent` is undefined for the root element. */
+export function createStyledElement(
   element: Element,
-  style: CSSStyleDeclaration,
-  parentClipRect: Rect,
-): Clipping {
-  const escapesParent = isPositioned(style)
-  const isClippedAway =
-    (escapesParent && style.clip !== 'auto') ||
-    style.contentVisibility === 'hidden' ||
-    EMPTY_CLIP_PATH.test(style.clipPath)
-  if (isClippedAway) return { clipRect: EMPTY_RECT, isBoxVisible: false }
-
-  const outerClipRect = escapesParent ? getPageRect() : parentClipRect
-  const box = intersectRects(element.getBoundingClientRect(), outerClipRect)
-  const isBoxVisible =
-    Math.min(box.right - box.left, box.bottom - box.top) >= MIN_LEGIBLE_SIZE_PX &&
-    !(parseFloat(style.textIndent) <= OFF_SCREEN_INDENT_PX) &&
-    !(element instanceof HTMLDetailsElement && !element.open)
-
-  // The overflow of the root and of the body applies to the viewport, not to their own boxes.
-  const isRoot = element === document.documentElement || element === document.body
-  const overflow = isRoot ? 'visible' : style.overflowY
-  if (overflow === 'visible') return { clipRect: outerClipRect, isBoxVisible }
-  const isScrollable = isBoxVisible && (overflow === 'auto' || overflow === 'scroll')
-  return { clipRect: isScrollable ? getPageRect() : box, isBoxVisible }
+  parent: StyledElement | undefined,
+): StyledElement {
+  const style = getComputedStyle(element)
+  const { display } = style
+  return {
+    element,
+    style,
+    role: getElementRole(element, style, display),
+    clipping: measureClipping(element, style, display, parent?.clipping ?? NO_CLIPPING),
+    background: blendBackground(style, parent ? parent.background : getPageBackground()),
+    isFadedOrBlurred: parent?.isFadedOrBlurred || isFadedOrBlurred(style),
+  }
 }
 
-/** Tests the inherited properties, which a descendant can set back. */
-export function isTextLegible(style: CSSStyleDeclaration): boolean {
+function hasVisibleColor(node: Text, { element, style, background }: StyledElement): boolean {
+  const color = style.webkitTextFillColor
+  if (hasContrast(color, background) || style.backgroundClip === 'text') return true
+  // A picture that is not an ancestor can lie behind the text. Only a slow hit test finds it.
+  return hasContrastWithLayers(node, element, color)
+}
+
+/** Tests `node` as a whole. `maskClippedText` finds the characters of it that are cut off. */
+export function isTextVisible(node: Text, parent: StyledElement): boolean {
+  const { style, clipping } = parent
   return (
+    clipping.isBoxVisible &&
+    !parent.isFadedOrBlurred &&
     style.visibility === 'visible' &&
     parseFloat(style.fontSize) >= MIN_LEGIBLE_SIZE_PX &&
-    (!isTransparent(style.webkitTextFillColor) || style.backgroundClip === 'text')
+    style.getPropertyValue('-webkit-text-security') === 'none' &&
+    hasVisibleColor(node, parent)
   )
 }

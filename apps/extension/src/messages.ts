@@ -1,4 +1,4 @@
-import type { CheckerMessage, ExtensionMessage, PauseReason } from '@tellpad/shared/fact-check'
+import type { CheckerMessage, PauseReason, RestMessage } from '@tellpad/shared/fact-check'
 import type { SiteChoices } from './sites/site-policy'
 
 /** Visible text between two block boundaries, or a window into it if it is very long. */
@@ -30,7 +30,6 @@ export interface Segmentation {
   nextParagraphs: SegmentedParagraph[]
 }
 
-export type RestMessage = Extract<ExtensionMessage, { t: 'rest' }>
 export type CheckOutcome = Extract<CheckerMessage, { t: 'result' | 'checkError' }>
 
 /** Content script → background. */
@@ -39,12 +38,17 @@ export type ContentMessage =
   | { t: 'segment'; requestId: number; blocks: TextBlock[]; offset: number }
   | RestMessage
   | { t: 'leave' }
+  /** The user pressed Escape in a frame that has no card. Only the focused frame gets the key. */
+  | { t: 'dismissCard' }
 
 /** Background → content script. */
 export type BackgroundMessage =
   | { t: 'segmented'; requestId: number; segmentation: Segmentation | null }
   /** Whether the Mac app has the current rest. It has not while it is paused or unreachable. */
   | { t: 'restStatus'; isDelivered: boolean }
+  /** The cursor now rests in another frame, so this frame's rest may get no answer. */
+  | { t: 'restReplaced' }
+  | { t: 'dismissCard' }
   /** The site policy does not allow this frame. */
   | { t: 'stop' }
   | CheckOutcome

@@ -70,6 +70,12 @@ test('ends the rest of a frame that disconnects', () => {
   expect(listSentTypes()).toEqual(['rest', 'leave'])
 })
 
+test('tells a frame that another frame’s rest has replaced its own', () => {
+  const firstFrame = restInNewFrame()
+  restInNewFrame()
+  expect(firstFrame.send).toHaveBeenLastCalledWith({ t: 'restReplaced' })
+})
+
 test('a late leave from one frame does not end the rest of another', () => {
   const firstFrame = restInNewFrame()
   restInNewFrame()

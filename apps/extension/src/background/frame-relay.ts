@@ -1,11 +1,5 @@
-import type { Paragraph } from '@tellpad/shared/fact-check'
-import type {
-  BackgroundMessage,
-  CheckOutcome,
-  ContentMessage,
-  PortHandler,
-  RestMessage,
-} from '../messages'
+import type { Paragraph, RestMessage } from '@tellpad/shared/fact-check'
+import type { BackgroundMessage, CheckOutcome, ContentMessage, PortHandler } from '../messages'
 import type { MacConnection } from './mac-connection'
 import { sanitizeTitle } from './page-title'
 import { segmentBlocks } from './segmentation/paragraphs'
@@ -77,10 +71,15 @@ export class FrameRelay {
       }
       case 'leave':
         return this.endRest(frameId)
+      case 'dismissCard':
+        return this.frames.forEach(({ send }) => send(message))
     }
   }
 
   private startRest(frameId: string, message: RestMessage): void {
+    if (this.rest && this.rest.frameId !== frameId) {
+      this.frames.get(this.rest.frameId)?.send({ t: 'restReplaced' })
+    }
     this.rest?.releaseConnection()
     const releaseConnection = this.connection.acquire()
     this.rest = { frameId, message, isDelivered: false, releaseConnection }

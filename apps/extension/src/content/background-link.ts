@@ -35,11 +35,16 @@ export function createRuntimeLink(runtime: typeof chrome.runtime): BackgroundLin
     events.emit('disconnect')
   }
 
+  /** A page that enters the back/forward cache loses its port without `onDisconnect`. */
+  function handlePageHide({ isTrusted }: Event): void {
+    if (isTrusted) disconnect()
+  }
+
   function handleMessage(message: BackgroundMessage): void {
     if (message.t === 'stop') {
       isStopped = true
       runtime.onMessage.removeListener(connect)
-      window.removeEventListener('pagehide', disconnect)
+      window.removeEventListener('pagehide', handlePageHide)
       disconnect()
     }
     events.emit('message', message)
@@ -53,7 +58,6 @@ export function createRuntimeLink(runtime: typeof chrome.runtime): BackgroundLin
 
   // The background's only broadcast says that the site choices changed.
   runtime.onMessage.addListener(connect)
-  // A page that enters the back/forward cache loses its port without an event.
-  window.addEventListener('pagehide', disconnect)
+  window.addEventListener('pagehide', handlePageHide)
   return { events, connect, send }
 }

@@ -2,7 +2,7 @@ import type { BackgroundMessage, CheckOutcome } from '../messages'
 import type { BackgroundLink } from './background-link'
 import { Card } from './card/card'
 import { StatusIndicator } from './card/status-indicator'
-import type { CursorListener } from './cursor-events'
+import { addTrustedListener, type CursorListener } from './cursor-events'
 import type { Point } from './geometry'
 import { ParagraphStore, serializeParagraph } from './paragraph-store'
 import { RestTracker } from './rest-tracker'
@@ -22,8 +22,9 @@ export function startContentScript(platform: ContentPlatform): AbortSignal {
   const tree = new FlatTree(platform.getShadowRoot)
   const store = new ParagraphStore()
   const finder = new SentenceFinder(link, tree, store)
-  const card = new Card(tree, lifetime.signal)
+  const card = new Card(tree)
   const indicator = new StatusIndicator(tree)
+  let isAwaitingOutcome = false
   const tracker = new RestTracker<SentenceMatch>({
     findSentence: async (point) => (card.isAtPoint(point) ? null : finder.findSentence(point)),
     measureSentence: ({ sentence }) => sentence.measureRects(),
@@ -46,6 +47,7 @@ export function startContentScript(platform: ContentPlatform): AbortSignal {
   }
 
   function handleLeave(): void {
+    isAwaitingOutcome = false
     link.send({ t: 'leave' })
     indicator.hide()
   }
@@ -55,6 +57,7 @@ export function startContentScript(platform: ContentPlatform): AbortSignal {
     const match = tracker.getSentence()
     if (match?.paragraph.id !== outcome.paragraphId) return
 
+    isAwaitingOutcome = false
     indicator.hide()
     if (outcome.t === 'result' || match.sentence.alertVerdict) card.showVerdict()
     else if (card.isErrorDismissed(outcome.code)) indicator.showError(match.sentence, outcome.code)
@@ -63,6 +66,7 @@ export function startContentScript(platform: ContentPlatform): AbortSignal {
 
   function handleRestStatus(isDelivered: boolean): void {
     const sentence = tracker.getSentence()?.sentence
+    isAwaitingOutcome = isDelivered && sentence !== undefined
     if (isDelivered && sentence && !sentence.alertVerdict) indicator.showChecking(sentence)
     else indicator.hide()
   }
@@ -70,7 +74,24 @@ export function startContentScript(platform: ContentPlatform): AbortSignal {
   function handleMessage(message: BackgroundMessage): void {
     if (message.t === 'result' || message.t === 'checkError') handleOutcome(message)
     if (message.t === 'restStatus') handleRestStatus(message.isDelivered)
+    if (message.t === 'restReplaced') tracker.endRest()
+    if (message.t === 'dismissCard') card.dismiss()
     if (message.t === 'stop') stopContentScript()
+  }
+
+  /** The browser can stop the background during a check, which the Mac app still completes. */
+  function handleDisconnect(): void {
+    if (isAwaitingOutcome) tracker.repeatRest()
+    else tracker.endRest()
+  }
+
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (event.key !== 'Escape') return
+    if (!card.isOpen()) return link.send({ t: 'dismissCard' })
+    // The key closes the card only, not the page's dialog under it.
+    event.preventDefault()
+    event.stopPropagation()
+    card.dismiss()
   }
 
   function handleMove(point: Point): void {
@@ -97,7 +118,8 @@ export function startContentScript(platform: ContentPlatform): AbortSignal {
   }
 
   link.events.on('message', handleMessage)
-  link.events.on('disconnect', () => tracker.endRest())
+  link.events.on('disconnect', handleDisconnect)
+  addTrustedListener('keydown', handleKeyDown, { signal: lifetime.signal })
   platform.watchCursor(
     { handleMove, handleScroll, handleExit, handleInterrupt: () => tracker.handleInterrupt() },
     lifetime.signal,

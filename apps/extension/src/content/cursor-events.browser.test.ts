@@ -57,6 +57,7 @@ describe('no rest starts', () => {
 
   test.each([
     ['scrolls itself', () => scrollBy(0, 80)],
+    ['dispatches pagehide', () => dispatchEvent(new Event('pagehide'))],
     ['moves other text under the cursor', () => document.querySelector('div').remove()],
   ])('when the page %s', async (_, changePage) => {
     await openPage(LINES_HTML)

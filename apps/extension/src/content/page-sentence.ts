@@ -15,8 +15,8 @@ export class PageSentence {
   private removeUnderline: (() => void) | null = null
 
   constructor(
-    private readonly pieces: TextPiece[],
-    private readonly span: TextSpan,
+    private pieces: TextPiece[],
+    private span: TextSpan,
   ) {}
 
   get text(): string {
@@ -32,14 +32,23 @@ export class PageSentence {
     return this.createRanges().flatMap(getLineRects)
   }
 
-  equals(other: PageSentence | undefined): boolean {
+  /** True if `other` has the same text, at the same position or after the page removed this one. */
+  matches(other: PageSentence | undefined): boolean {
     if (this.text !== other?.text) return false
     const [range] = this.createRanges()
+    if (!range) return true
     const [otherRange] = other.createRanges()
     return (
-      range?.startContainer === otherRange?.startContainer &&
-      range?.startOffset === otherRange?.startOffset
+      range.startContainer === otherRange?.startContainer &&
+      range.startOffset === otherRange.startOffset
     )
+  }
+
+  /** Moves this sentence, with its underline, to the nodes of `other`. */
+  copyPosition(other: PageSentence): void {
+    this.pieces = other.pieces
+    this.span = other.span
+    this.setVerdict(this.alertVerdict)
   }
 
   setVerdict(verdict: Verdict | null): void {

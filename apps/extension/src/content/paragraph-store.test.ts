@@ -1,7 +1,12 @@
 import { MAX_PARAGRAPH_COUNT, ParagraphStore } from './paragraph-store'
 
 function createSentence(text) {
-  return { text, equals: (other) => other.text === text, setVerdict: jest.fn() }
+  return {
+    text,
+    matches: (other) => other.text === text,
+    copyPosition: () => {},
+    setVerdict: jest.fn(),
+  }
 }
 
 test('returns the stored paragraph for the same sentences', () => {

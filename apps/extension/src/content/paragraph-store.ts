@@ -18,9 +18,10 @@ export class ParagraphStore {
   private readonly paragraphs = new Map<string, PageParagraph>()
   private nextId = 1
 
-  /** Returns the stored paragraph that has `sentences`, or stores a new one. */
+  /** Returns the stored paragraph that matches `sentences`, at their position, or stores a new one. */
   addParagraph(sentences: PageSentence[]): PageParagraph {
     const paragraph = this.findParagraph(sentences) ?? { id: String(this.nextId++), sentences }
+    sentences.forEach((sentence, index) => paragraph.sentences[index]?.copyPosition(sentence))
     this.paragraphs.delete(paragraph.id)
     this.paragraphs.set(paragraph.id, paragraph)
     const [oldestId] = this.paragraphs.keys()
@@ -41,7 +42,7 @@ export class ParagraphStore {
     return [...this.paragraphs.values()].find(
       (paragraph) =>
         paragraph.sentences.length === sentences.length &&
-        paragraph.sentences.every((sentence, index) => sentence.equals(sentences[index])),
+        paragraph.sentences.every((sentence, index) => sentence.matches(sentences[index])),
     )
   }
 

@@ -47,6 +47,12 @@ export class RestTracker<Sentence> {
     this.endRest()
   }
 
+  /** Ends the current rest, and starts another at the same point. */
+  repeatRest(): void {
+    this.endRest()
+    if (this.point) this.restartRestTimer(this.point)
+  }
+
   endRest(): void {
     if (!this.rest) return
     this.rest = null
@@ -76,9 +82,17 @@ export class RestTracker<Sentence> {
 
     this.rest = { sentence, rects }
     this.verifyTimer = setInterval(() => {
-      if (this.restTimer === undefined) this.verifyRest()
+      if (this.restTimer === undefined) void this.refreshRest()
     }, VERIFY_INTERVAL_MS)
     this.options.onRest(sentence, point)
+  }
+
+  /** If the page has rendered the same text into new nodes, a lookup binds the sentence to them. */
+  private async refreshRest(): Promise<void> {
+    if (this.rest && this.point && this.options.measureSentence(this.rest.sentence).length === 0) {
+      await this.options.findSentence(this.point)
+    }
+    this.verifyRest()
   }
 
   private verifyRest(): void {

@@ -8,6 +8,7 @@ import { waitUntil } from '../../../../../dev/wait-until'
 import {
   CLAIM,
   collectRestSentences,
+  ENABLED_HOSTNAME,
   harness,
   openPage,
   restOnText,
@@ -138,6 +139,25 @@ describe('the card', () => {
     expect(await harness.page.locator('dialog').isVisible()).toBe(true)
   })
 
+  test('closes on Escape in a frame that does not have the focus', async () => {
+    const frameUrl = harness.pageServer.addPage(`<span>${CLAIM}</span>`, ENABLED_HOSTNAME)
+    await openPage(`<iframe src="${frameUrl}" width="600" height="400"></iframe>`)
+    const frame = harness.page.frameLocator('iframe')
+    const cardHost = frame.locator('html > div')
+    sendVerdict((await harness.mac.captureRest(() => frame.getByText(CLAIM).hover())).paragraph)
+    await waitUntil(() => frame.locator('html').evaluate(() => CSS.highlights.has('tellpad-false')))
+    expect(await cardHost.count()).toBe(1)
+
+    await harness.page.keyboard.press('Escape')
+
+    await waitUntil(async () => (await cardHost.count()) === 0)
+  })
+
+  test('does not keep the paragraphs under it from being checked ahead', async () => {
+    await openCard(ARTICLE_HTML)
+    expect((await restOnText('Other')).nextParagraphs).toHaveLength(3)
+  })
+
   test('closes when the cursor rests on another sentence', async () => {
     await openCard(ARTICLE_HTML)
     await restOnText('the end')
@@ -196,6 +216,29 @@ describe('an underline', () => {
     sendVerdict(nextParagraphs[0], { level: 'uncertain' })
     await waitForUnderline('uncertain')
     expect(await readUnderlines(harness.page, 'false')).toEqual([])
+  })
+})
+
+describe('after the page renders the same text into new nodes', () => {
+  const renderAgain = () =>
+    harness.page.evaluate((html) => void (document.body.innerHTML = html), ARTICLE_HTML)
+  const waitForClaimUnderline = () =>
+    waitUntil(async () => (await readUnderlines(harness.page, 'false')).join('') === CLAIM)
+
+  test('the result of the running check opens the card', async () => {
+    await openPage(ARTICLE_HTML)
+    const { paragraph } = await restOnText('Moon')
+    await renderAgain()
+    sendVerdict(paragraph)
+    await waitForClaimUnderline()
+    expect(await readCard()).not.toBeNull()
+  })
+
+  test('the rest is not sent again', async () => {
+    await openCard(ARTICLE_HTML)
+    await renderAgain()
+    await waitForClaimUnderline()
+    expect(await collectRestSentences()).toEqual([CLAIM])
   })
 })
 

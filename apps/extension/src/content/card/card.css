@@ -226,6 +226,13 @@ footer {
   }
 }
 
+/* In a small frame, the correction needs the room. */
+@media (max-height: 240px) {
+  .quote {
+    display: none;
+  }
+}
+
 @media print {
   [popover] {
     display: none;

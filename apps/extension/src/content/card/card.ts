@@ -1,11 +1,17 @@
 import { checkErrorExplanations, type CheckErrorCode } from '@tellpad/shared/fact-check'
-import { addTrustedListener } from '../cursor-events'
 import { containsPoint, getBoundingRect, inflateRect, type Point, type Rect } from '../geometry'
 import type { PageSentence } from '../page-sentence'
 import type { FlatTree } from '../text/flat-tree'
 import { CARD_GAP_PX, getCardLayout } from './card-layout'
 import { showOverlay } from './overlay'
 import { createErrorCard, createVerdictCard } from './views'
+
+interface Anchor {
+  sentence: PageSentence
+  cursor: Point
+  /** The last known ones: `sentence` has none just after the page has replaced its nodes. */
+  rects: Rect[]
+}
 
 interface OpenCard {
   view: HTMLElement
@@ -17,20 +23,19 @@ interface OpenCard {
 /** The card of the latest rest. It outlives that rest, so that the cursor can reach its links. */
 export class Card {
   /** Null once the user has dismissed the card of this rest. */
-  private anchor: { sentence: PageSentence; cursor: Point } | null = null
+  private anchor: Anchor | null = null
   private openCard: OpenCard | null = null
   private readonly dismissedContentKeys = new Set<string>()
 
-  constructor(
-    private readonly tree: FlatTree,
-    signal: AbortSignal,
-  ) {
-    addTrustedListener('keydown', (event) => this.handleKeyDown(event), { signal })
+  constructor(private readonly tree: FlatTree) {}
+
+  isOpen(): boolean {
+    return this.openCard !== null
   }
 
   setAnchor(sentence: PageSentence, cursor: Point): void {
     if (sentence !== this.anchor?.sentence) this.close()
-    this.anchor = { sentence, cursor }
+    this.anchor = { sentence, cursor, rects: sentence.measureRects() }
   }
 
   /** Closes the card if the sentence has no verdict that calls for one. */
@@ -64,10 +69,12 @@ export class Card {
   updatePosition(): void {
     if (!this.openCard || !this.anchor || !window.visualViewport) return
     const { view } = this.openCard
+    const rects = this.anchor.sentence.measureRects()
+    if (rects.length > 0) this.anchor.rects = rects
     const { offsetLeft, offsetTop, width, height } = window.visualViewport
     Object.assign(view.style, { width: '', height: '' })
     const layout = getCardLayout(
-      getBoundingRect(this.anchor.sentence.measureRects()),
+      getBoundingRect(this.anchor.rects),
       this.anchor.cursor,
       view.getBoundingClientRect(),
       new DOMRect(offsetLeft, offsetTop, width, height),
@@ -83,6 +90,14 @@ export class Card {
     this.openCard = null
   }
 
+  /** Closes the card at the user's request. It stays closed until the next rest. */
+  dismiss(): void {
+    if (!this.openCard) return
+    this.dismissedContentKeys.add(this.openCard.contentKey)
+    this.anchor = null
+    this.close()
+  }
+
   /** The open card, with the gap around it. */
   private measureRects(): Rect[] {
     const rect = this.openCard?.view.getBoundingClientRect()
@@ -95,19 +110,5 @@ export class Card {
     const removeOverlay = showOverlay(view, this.anchor.sentence, this.tree)
     this.openCard = { view, contentKey, removeOverlay }
     this.updatePosition()
-  }
-
-  private dismiss(): void {
-    if (this.openCard) this.dismissedContentKeys.add(this.openCard.contentKey)
-    this.anchor = null
-    this.close()
-  }
-
-  private handleKeyDown(event: KeyboardEvent): void {
-    if (event.key !== 'Escape' || !this.openCard) return
-    // The key closes the card only, not the page's dialog under it.
-    event.preventDefault()
-    event.stopPropagation()
-    this.dismiss()
   }
 }

@@ -65,8 +65,8 @@ export const popupScenarios: Record<string, Scenario> = {
   'popup-connecting': createConnectionScenario({ t: 'pong' }, 'Connecting'),
   'popup-unreachable': createConnectionScenario(null, 'isn’t running'),
   'popup-approval': createConnectionScenario(
-    { t: 'approvalPending', confirmationCode: '4827' },
-    '4827',
+    { t: 'approvalPending', confirmationCode: '482731' },
+    '482731',
   ),
   'popup-denied': createConnectionScenario({ t: 'approvalDenied' }, 'was denied'),
   'popup-version-mismatch': createConnectionScenario({ t: 'unsupportedVersion', v: 2 }, 'Update'),

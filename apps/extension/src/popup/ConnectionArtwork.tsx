@@ -13,7 +13,10 @@ const TONE_ICONS: Record<Tone, LucideIcon> = {
 /** A browser window and a Mac, with the state of the connection between them. */
 export default function ConnectionArtwork({ tone }: { tone: Tone }): ReactNode {
   const Icon = TONE_ICONS[tone]
-  const iconColor = tone === 'warning' ? palette.ink900 : 'var(--on-accent)'
+  const iconStyle =
+    tone === 'warning'
+      ? { fill: palette.ink900, strokeWidth: 0 }
+      : { color: 'var(--on-accent)', strokeWidth: 3 }
   return (
     <svg width={300} height={76} viewBox="0 0 300 76" data-tone={tone} aria-hidden>
       <g fill="var(--card)" stroke="var(--text)" strokeWidth={2.5} strokeLinecap="round">
@@ -30,7 +33,7 @@ export default function ConnectionArtwork({ tone }: { tone: Tone }): ReactNode {
       <path d="M234 25l14 27h-28z" fill="var(--yellow)" />
       <rect x={263} y={37} width={15} height={15} fill="var(--red)" />
       <circle cx={150} cy={38} r={16} fill="var(--tone)" />
-      <Icon x={141} y={29} size={18} strokeWidth={3} color={iconColor} />
+      <Icon x={141} y={29} size={18} {...iconStyle} />
     </svg>
   )
 }

@@ -24,7 +24,7 @@ const SITE_EXPLANATIONS: Record<SiteStatus['kind'], Explanation> = {
   },
   off: {
     title: 'This site is off',
-    nextStep: 'Turn it on to send the paragraphs you point at to your AI for a check.',
+    nextStep: 'Turn it on to send the paragraphs near your cursor to your AI for a check.',
   },
   skipped: {
     title: 'This site is skipped',

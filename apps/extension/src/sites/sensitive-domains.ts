@@ -12,7 +12,8 @@ export const SENSITIVE_DOMAINS: Record<SensitiveCategory, string[]> = {
   chat: splitDomains(`
     slack.com discord.com whatsapp.com web.telegram.org messenger.com facebook.com instagram.com
     teams.microsoft.com messages.google.com meet.google.com voice.google.com zoom.us element.io
-    wechat.com wx.qq.com line.me chatgpt.com claude.ai gemini.google.com copilot.microsoft.com`),
+    wechat.com wx.qq.com line.me chatgpt.com claude.ai gemini.google.com copilot.microsoft.com
+    x.com twitter.com linkedin.com snapchat.com webex.com groupme.com grok.com perplexity.ai`),
   documents: splitDomains(`
     docs.google.com drive.google.com keep.google.com calendar.google.com contacts.google.com
     googleusercontent.com office.com office365.com cloud.microsoft sharepoint.com onedrive.com

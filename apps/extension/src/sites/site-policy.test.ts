@@ -27,6 +27,7 @@ test.each([
   ['http://wiki/', 'local'],
   ['https://mail.google.com/', 'mail'],
   ['https://app.slack.com/', 'chat'],
+  ['https://www.linkedin.com/messaging/', 'chat'],
   ['https://docs.google.com./', 'documents'],
   ['https://secure.chase.com/', 'banking'],
   ['https://www.examplebank.co.uk/', 'banking'],

@@ -11,10 +11,10 @@ export default function ScreenStatusBar({ isHidden = false }: { isHidden?: boole
   const navigation = useAppNavigation()
   const statusBarStyle = useTheme().isDark ? 'light' : 'dark'
   useFocusEffect(
-    useCallback(
-      () => navigation.setOptions({ statusBarHidden: isHidden, statusBarStyle }),
-      [navigation, isHidden, statusBarStyle],
-    ),
+    useCallback(() => {
+      navigation.setOptions({ statusBarHidden: isHidden, statusBarStyle })
+      return () => navigation.setOptions({ statusBarHidden: false })
+    }, [navigation, isHidden, statusBarStyle]),
   )
   return null
 }

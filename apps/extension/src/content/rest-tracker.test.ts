@@ -27,6 +27,14 @@ test('a rest starts 300 ms after the last move', async () => {
   expect(options.onRest).toHaveBeenCalledWith('sentence', ON_SENTENCE)
 })
 
+test('a lookup of 40 ms does not delay the rest', async () => {
+  options.findSentence.mockImplementation(
+    () => new Promise((resolve) => setTimeout(resolve, 40, 'sentence')),
+  )
+  await jest.advanceTimersByTimeAsync(REST_DELAY_MS)
+  expect(options.onRest).toHaveBeenCalledTimes(1)
+})
+
 test('a scroll postpones the rest', async () => {
   await jest.advanceTimersByTimeAsync(REST_DELAY_MS - 1)
   tracker.handleScroll()

@@ -1,6 +1,8 @@
 import { containsPoint, type Point, type Rect } from './geometry'
 
 export const REST_DELAY_MS = 300
+/** The lookup runs in this last part of the delay, so a large page does not delay the alert. */
+const LOOKUP_LEAD_MS = 50
 /** How often a rest checks that the page has not moved or removed its sentence. */
 export const VERIFY_INTERVAL_MS = 200
 
@@ -62,7 +64,7 @@ export class RestTracker<Sentence> {
 
   private restartRestTimer(point: Point): void {
     this.stopRestTimer()
-    this.restTimer = setTimeout(() => void this.startRest(point), REST_DELAY_MS)
+    this.restTimer = setTimeout(() => this.startLookup(point), REST_DELAY_MS - LOOKUP_LEAD_MS)
   }
 
   private stopRestTimer(): void {
@@ -70,12 +72,19 @@ export class RestTracker<Sentence> {
     this.restTimer = undefined
   }
 
-  private async startRest(point: Point): Promise<void> {
+  private startLookup(point: Point): void {
     this.stopRestTimer()
     this.verifyRest()
     if (this.rest) return
 
-    const sentence = await this.options.findSentence(point)
+    // The timer is set first, because most of the lookup is synchronous.
+    this.restTimer = setTimeout(() => void this.startRest(point, lookup), LOOKUP_LEAD_MS)
+    const lookup = this.options.findSentence(point)
+  }
+
+  private async startRest(point: Point, lookup: Promise<Sentence | null>): Promise<void> {
+    this.stopRestTimer()
+    const sentence = await lookup
     if (this.point !== point) return
     const rects = sentence ? this.options.measureSentence(sentence) : []
     if (!sentence || !containsPoint(rects, point)) return this.options.onMiss(point)

@@ -1,4 +1,5 @@
 import { launchChromium } from '../dev/browser/chromium'
+import { findTextPoint } from '../dev/extension/page-inspector'
 import { waitUntil } from '../dev/wait-until'
 import { createTouchDriver } from './test-support/chromium-touch'
 import { PREVIEW_TIMEOUT_MS, startPreviewProcess } from './test-support/preview-process'
@@ -54,6 +55,13 @@ test('a tap clicks, and the phone vibrates', async () => {
   await touchDriver.tapFingers(ONE_FINGER)
   expect(await waitForLogEntry('Mac actions', 'Release left')).toContain('Press left, click 1')
   expect(await waitForLogEntry('Phone vibrations', 'Medium')).toContain('Medium click')
+})
+
+test('resting on a false sentence of the sample article vibrates the phone', async () => {
+  const article = page.frame({ url: /article/ })
+  const point = await findTextPoint(article, 'visible from the Moon')
+  await article.evaluate(({ x, y }) => window.inPageExtension.moveCursor(x, y), point)
+  expect(await waitForLogEntry('Phone vibrations', 'False')).toContain('False: two strong pulses')
 })
 
 test('two fingers scroll the page', async () => {

@@ -75,6 +75,41 @@ test('three fingers up open Mission Control once', async () => {
   expect(await waitForLogEntry('Mac actions', 'Mission')).toContain('Mission Control')
 })
 
+test('the scan button is disabled while the camera is off', async () => {
+  expect(await page.getByRole('button', { name: 'Scan the Mac’s code' }).isDisabled()).toBe(true)
+})
+
+test('Escape closes the menu bar window', async () => {
+  const menuBarButton = page.getByRole('button', { name: 'Tellpad' })
+  const menuWindow = page.getByTitle('Menu bar window')
+  await menuBarButton.click()
+  await menuWindow.contentFrame().getByRole('button', { name: 'Settings' }).press('Escape')
+  await menuWindow.waitFor({ state: 'hidden' })
+  expect(await menuBarButton.getAttribute('aria-expanded')).toBe('false')
+})
+
+describe('with Accessibility off', () => {
+  beforeAll(async () => {
+    await page.getByLabel('Accessibility allowed').uncheck()
+    await phone.getByText('Your Mac needs Accessibility permission').waitFor()
+  })
+  afterAll(() => page.getByLabel('Accessibility allowed').check())
+
+  test('a tap performs no action', async () => {
+    const previousActions = await readLog('Mac actions')
+    await touchDriver.tapFingers([[100, 200]])
+    await waitUntil(async () => (await readLog('Phone vibrations'))[0] === 'Medium click')
+    expect(await readLog('Mac actions')).toEqual(previousActions)
+  })
+
+  test('a second tab shows it as off', async () => {
+    const secondPage = await browser.newPage()
+    await secondPage.goto(preview.url, { timeout: PREVIEW_TIMEOUT_MS })
+    expect(await secondPage.getByLabel('Accessibility allowed').isChecked()).toBe(false)
+    await secondPage.close()
+  })
+})
+
 test('no frame throws an error', () => {
   expect(pageErrors).toEqual([])
 })

@@ -1,4 +1,4 @@
-import { createNanoEvents } from 'nanoevents'
+import { createNanoEvents, type Unsubscribe } from 'nanoevents'
 import { useEffect, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { createStore, useStore } from 'zustand'
@@ -12,12 +12,14 @@ export interface FakeCamera extends CameraService {
   setAvailable(isAvailable: boolean): void
   /** Reports one frame that holds `text`. Does nothing unless the camera is running. */
   scanText(text: string): void
-  isRunning(): boolean
+  isRunning: () => boolean
+  onRunningChange: (listener: () => void) => Unsubscribe
 }
 
 interface CameraEvents {
   code: (text: string) => void
   permissionChange: () => void
+  runningChange: () => void
 }
 
 export function createFakeCamera(): FakeCamera {
@@ -25,11 +27,20 @@ export function createFakeCamera(): FakeCamera {
   const device = createStore(() => ({ isAvailable: true }))
   let permission: FakeCameraPermission = 'undetermined'
 
+  function startScanning(listener: CameraEvents['code']): Unsubscribe {
+    const unsubscribe = emitter.on('code', listener)
+    emitter.emit('runningChange')
+    return () => {
+      unsubscribe()
+      emitter.emit('runningChange')
+    }
+  }
+
   function CodeScanner({ isActive, onCodeScanned, onUnavailable }: CodeScannerProps): ReactElement {
     const { isAvailable } = useStore(device)
     useEffect(() => {
       if (!isAvailable) onUnavailable()
-      else if (isActive) return emitter.on('code', onCodeScanned)
+      else if (isActive) return startScanning(onCodeScanned)
     }, [isActive, isAvailable, onCodeScanned, onUnavailable])
     return <View testID="camera-view" style={styles.cameraView} />
   }
@@ -51,6 +62,7 @@ export function createFakeCamera(): FakeCamera {
     setAvailable: (isAvailable) => device.setState({ isAvailable }),
     scanText: (text) => emitter.emit('code', text),
     isRunning: () => Boolean(emitter.events.code?.length),
+    onRunningChange: (listener) => emitter.on('runningChange', listener),
   }
 }
 

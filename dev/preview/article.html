@@ -3,7 +3,6 @@
   <head>
     <meta charset="utf-8" />
     <title>Sample article</title>
-
     <script type="module" src="./article/main.ts"></script>
   </head>
   <body></body>

@@ -1,4 +1,4 @@
-// The page and its same-origin frames reach each other through these.
+// The globals that the page shares with its same-origin frames.
 import type { WindowApi } from '../../apps/mac/src/app/window-api'
 import type { InPageExtension } from '../extension/in-page-extension'
 import type { SimulatedPhone } from './phone/simulated-phone'

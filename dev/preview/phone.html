@@ -4,12 +4,16 @@
     <meta charset="utf-8" />
     <title>Phone</title>
     <style>
+      * {
+        scrollbar-width: none;
+      }
       body {
         position: fixed;
         inset: 0;
         display: flex;
         margin: 0;
-        user-select: none; /* Browser zoom would corrupt touch coordinates. */
+        user-select: none;
+        /* Browser zoom would corrupt touch coordinates. */
         touch-action: none;
       }
     </style>

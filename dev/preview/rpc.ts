@@ -7,26 +7,36 @@ import type { InputAction } from '../../apps/mac/src/gestures/input-action'
 /** The preview server's WebSocket paths. */
 export type SocketPath = '/control' | '/phone-relay' | '/extension-relay'
 
-/** What the page can ask of the simulated Mac, over `/control`. */
+export interface MacConditions {
+  /** While false, the Mac accepts no phone, as if its app had quit. */
+  isRunning: boolean
+  hasAccessibility: boolean
+}
+
+/** The functions that a page calls on the simulated Mac, over `/control`. */
 export interface MacControls {
   getState: () => Promise<WindowState>
   sendCommand: (command: WindowCommand) => Promise<void>
   /** Shows the QR code, and resolves its text. */
   showPairingCode: () => Promise<string>
   sendMessage: (message: MacMessage) => void
-  setAccessibility: (isGranted: boolean) => void
-  /** While false, the Mac accepts no phone, as if its app had quit. */
-  setListening: (isListening: boolean) => Promise<void>
+  handleWindowHidden: () => void
+  getConditions: () => MacConditions
+  updateConditions: (changes: Partial<MacConditions>) => Promise<void>
 }
 
-/** What the simulated Mac tells the page, over `/control`. */
+/** The events that the simulated Mac sends to every page, over `/control`. */
 export interface MacEvents {
   handleAction: (action: InputAction) => void
   handleState: (state: WindowState) => void
+  handleConditions: (conditions: MacConditions) => void
   handleOpenUrl: (url: string) => void
+  handleCloseWindow: () => void
+  /** A call to macOS that the preview only logs. */
+  handleSystemCall: (description: string) => void
 }
 
-/** What a browser's WebSocket and the ws package's have in common. */
+/** The members that a browser's WebSocket shares with the ws package's. */
 interface TextSocket {
   send(text: string): void
   addEventListener(type: 'message', listener: (event: { data: unknown }) => void): void

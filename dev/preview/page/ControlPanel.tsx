@@ -1,79 +1,52 @@
-import { parsePairingCode, type PairingPayload, type VerdictLevel } from '@tellpad/shared/protocol'
-import { useEffect, useState, type ReactElement } from 'react'
+import type { VerdictLevel } from '@tellpad/shared/protocol'
+import type { ReactElement } from 'react'
 import type { SimulatedPhone } from '../phone/simulated-phone'
 import Checkbox from './Checkbox'
-import { mac } from './mac-client'
-
-const UNRELATED_CODE = 'https://example.org/menu'
+import { mac, updateMacConditions, useMacConditions } from './mac-client'
+import PhoneControls from './PhoneControls'
 
 function sendVerdict(level: VerdictLevel): void {
   void mac.sendMessage({ t: 'verdict', level, claimId: crypto.randomUUID() })
 }
 
 export default function ControlPanel({ phone }: { phone: SimulatedPhone }): ReactElement {
-  const [isWifiOn, setWifiOn] = useState(true)
-  const [isCameraAllowed, setCameraAllowed] = useState(true)
-  const [isLocalNetworkAllowed, setLocalNetworkAllowed] = useState(true)
-  const [isMacRunning, setMacRunning] = useState(true)
-  const [hasAccessibility, setAccessibility] = useState(true)
-  const [scannedPayload, setScannedPayload] = useState<PairingPayload>()
-
-  useEffect(() => {
-    phone.setConditions({ isWifiOn, isCameraAllowed, isLocalNetworkAllowed })
-  }, [phone, isWifiOn, isCameraAllowed, isLocalNetworkAllowed])
-  useEffect(() => void mac.setAccessibility(hasAccessibility), [hasAccessibility])
-  useEffect(() => void mac.setListening(isMacRunning), [isMacRunning])
-  useEffect(() => {
-    if (scannedPayload) phone.setMacAnnounced(scannedPayload, isMacRunning)
-  }, [phone, scannedPayload, isMacRunning])
-
-  async function scanPairingCode(): Promise<void> {
-    const code = await mac.showPairingCode()
-    phone.services.camera.scanText(code)
-    const result = parsePairingCode(code)
-    if (result.outcome === 'valid') setScannedPayload(result.payload)
-  }
-
+  const conditions = useMacConditions()
   return (
     <aside>
       <h1>Tellpad preview</h1>
       <p>
         Tap <b>Pair with Mac</b>, then scan. The mouse is one finger. Hold <kbd>Shift</kbd> for two,{' '}
-        <kbd>Alt</kbd> for three, or both for four.
+        <kbd>Alt</kbd> for three, or both for four. For the phone’s menu, hold two on its top-left
+        corner.
       </p>
-      <section className="panel">
-        <h2>Phone</h2>
-        <button className="primary" onClick={() => void scanPairingCode()}>
-          Scan the Mac’s code
-        </button>
-        <button onClick={() => phone.services.camera.scanText(UNRELATED_CODE)}>
-          Scan an unrelated code
-        </button>
-        <Checkbox label="Wi-Fi" isChecked={isWifiOn} onChange={setWifiOn} />
-        <Checkbox label="Camera allowed" isChecked={isCameraAllowed} onChange={setCameraAllowed} />
-        <Checkbox
-          label="Local network allowed"
-          isChecked={isLocalNetworkAllowed}
-          onChange={setLocalNetworkAllowed}
-        />
-      </section>
+      <PhoneControls phone={phone} />
       <section className="panel">
         <h2>Mac</h2>
-        <Checkbox label="Running" isChecked={isMacRunning} onChange={setMacRunning} />
+        <Checkbox
+          label="Running"
+          isChecked={conditions.isRunning}
+          onChange={(isRunning) => updateMacConditions({ isRunning })}
+        />
         <Checkbox
           label="Accessibility allowed"
-          isChecked={hasAccessibility}
-          onChange={setAccessibility}
+          isChecked={conditions.hasAccessibility}
+          onChange={(hasAccessibility) => updateMacConditions({ hasAccessibility })}
         />
-        <button onClick={() => void mac.sendCommand({ type: 'resetPairing' })}>
+        <button
+          disabled={!conditions.isRunning}
+          onClick={() => void mac.sendCommand({ type: 'resetPairing' })}
+        >
           Change the secret
         </button>
       </section>
       <section className="panel">
         <h2>Send a verdict</h2>
-        <button onClick={() => sendVerdict('false')}>False</button>
-        <button onClick={() => sendVerdict('uncertain')}>Hard to verify</button>
-        <button onClick={() => sendVerdict('true')}>Correct</button>
+        <div className="button-row">
+          <button onClick={() => sendVerdict('false')}>False</button>
+          <button onClick={() => sendVerdict('uncertain')}>Hard to verify</button>
+          <button onClick={() => sendVerdict('true')}>Correct</button>
+        </div>
+        <p>Correct is silent until you turn it on in the phone’s Settings.</p>
       </section>
     </aside>
   )

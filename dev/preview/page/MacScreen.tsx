@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react'
-import { macEvents } from './mac-client'
+import { mac, macEvents, useMacConditions } from './mac-client'
 import { PageInputDriver } from './page-input-driver'
 
 /** The simulated Mac: a menu bar with the real window, and the sample page under a drawn cursor. */
@@ -7,6 +7,14 @@ export default function MacScreen(): ReactElement {
   const articleRef = useRef<HTMLIFrameElement>(null)
   const cursorRef = useRef<SVGSVGElement>(null)
   const [isWindowOpen, setWindowOpen] = useState(true)
+  const { isRunning } = useMacConditions()
+  const isWindowVisible = isRunning && isWindowOpen
+
+  useEffect(() => macEvents.on('handleCloseWindow', () => setWindowOpen(false)), [])
+
+  useEffect(() => {
+    if (!isWindowVisible) void mac.handleWindowHidden()
+  }, [isWindowVisible])
 
   useEffect(() => {
     const articleWindow = articleRef.current?.contentWindow
@@ -22,7 +30,11 @@ export default function MacScreen(): ReactElement {
     <section className="mac">
       <header>
         <b>Simulated Mac</b>
-        <button aria-expanded={isWindowOpen} onClick={() => setWindowOpen(!isWindowOpen)}>
+        <button
+          disabled={!isRunning}
+          aria-expanded={isWindowVisible}
+          onClick={() => setWindowOpen(!isWindowOpen)}
+        >
           Tellpad
         </button>
       </header>
@@ -35,7 +47,7 @@ export default function MacScreen(): ReactElement {
           className="menu-window"
           title="Menu bar window"
           src="window.html"
-          hidden={!isWindowOpen}
+          hidden={!isWindowVisible}
         />
       </div>
     </section>

@@ -13,10 +13,11 @@ window.previewWindowApi = {
 }
 
 macEvents.on('handleAction', (action) => appendLogEntry('actions', describeAction(action)))
+macEvents.on('handleSystemCall', (description) => appendLogEntry('actions', description))
 macEvents.on('handleOpenUrl', (url) => {
-  // Only the stub issuer's sign-in page is opened.
-  if (new URL(url).hostname === '127.0.0.1') window.open(url)
-  else appendLogEntry('actions', `Open ${url}`)
+  // Only the stub issuer's sign-in page opens, and only from the tab that was just clicked.
+  if (new URL(url).hostname !== '127.0.0.1') appendLogEntry('actions', `Open ${url}`)
+  else if (navigator.userActivation.isActive) window.open(url)
 })
 
 createRoot(document.body).render(

@@ -6,7 +6,7 @@ body {
 }
 main {
   display: grid;
-  grid-template: minmax(0, 1fr) 150px / auto 1fr 1fr 230px;
+  grid-template: minmax(0, 1fr) 17% / auto 1fr 1fr 256px;
   gap: 16px;
   box-sizing: border-box;
   min-width: 1200px;
@@ -35,6 +35,7 @@ h2 {
 p {
   margin: 0;
   color: var(--text-muted);
+  font-size: 13px;
 }
 button {
   padding: 6px 10px;
@@ -48,6 +49,20 @@ button {
 }
 button:active {
   opacity: 0.6;
+}
+button:disabled {
+  opacity: 0.4;
+  cursor: not-allowed;
+}
+.button-row {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px;
+  font-size: 13px;
+}
+.button-row button {
+  flex: auto;
+  padding-inline: 4px;
 }
 button.primary,
 button[aria-expanded='true'] {
@@ -128,6 +143,7 @@ aside {
   width: 360px;
   height: min(620px, 100% - 12px);
   border-radius: 12px;
+  outline: 1px solid var(--border);
   box-shadow: 0 8px 32px rgb(0 0 0 / 35%);
 }
 .log {
@@ -137,6 +153,7 @@ aside {
   margin: 0;
   padding: 0;
   overflow-y: auto;
+  overflow-wrap: anywhere;
   list-style: none;
 }
 .log li:first-child {

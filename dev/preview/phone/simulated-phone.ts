@@ -21,7 +21,7 @@ const PATTERN_DESCRIPTIONS = new Map([
   [VERDICT_PATTERNS.true, 'Correct: a soft tick'],
 ])
 
-export interface PhoneConditions {
+interface PhoneConditions {
   isWifiOn: boolean
   isCameraAllowed: boolean
   isLocalNetworkAllowed: boolean
@@ -34,14 +34,20 @@ export class SimulatedPhone {
     crypto: nobleCrypto,
     openSocket: (_address, listener) => openRelayedSocket(listener, this.isMacReachable),
   })
-  readonly services = createFakePhoneServices({ macLink: createMacLink(this.linkPlatform) })
+  readonly services = createFakePhoneServices({
+    macLink: createMacLink(this.linkPlatform),
+    openSystemSettings: () => alert('In the preview, use the checkboxes under Phone instead.'),
+  })
 
   setConditions({ isWifiOn, isCameraAllowed, isLocalNetworkAllowed }: PhoneConditions): void {
+    // On a phone these change in system settings, while the app is in the background.
+    this.linkPlatform.appActivity.setValue('background')
     this.isMacReachable.setValue(isWifiOn && isLocalNetworkAllowed)
     this.linkPlatform.discovery.setLocalNetworkDenied(!isLocalNetworkAllowed)
     this.linkPlatform.networkType.setValue(isWifiOn ? 'wifi' : 'none')
     this.services.camera.setPermission(isCameraAllowed ? 'granted' : 'denied')
-    // On a phone these change in system settings, and the app rechecks them on its return.
+    this.linkPlatform.appActivity.setValue('active')
+    // react-native-web reports this event as an AppState change.
     document.dispatchEvent(new Event('visibilitychange'))
   }
 

@@ -10,7 +10,8 @@ const PREFERRED_PORT = 5173
 
 const dataDirectory = mkdtempSync(join(tmpdir(), 'tellpad-preview-'))
 process.on('exit', () => rmSync(dataDirectory, { recursive: true }))
-process.on('SIGINT', () => process.exit())
+// By default, a signal ends the process without an `exit` event.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit())
 
 const mac = await startSampleMac(dataDirectory)
 // A short delay makes the checking state visible.

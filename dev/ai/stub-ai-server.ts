@@ -26,7 +26,7 @@ export interface StubAiOptions {
   createOutput: (sentences: string[]) => ResponseOutputItem[]
 }
 
-export interface RecordedCheck extends PageText {
+interface RecordedCheck extends PageText {
   request: HttpRequest
   /** True once the response has ended or the client has aborted it. */
   isClosed: boolean

@@ -11,7 +11,7 @@ const REVOKE_PATH = '/api/accounts/oauth/revoke'
 const JWKS_PATH = '/.well-known/jwks.json'
 const TOKEN_LIFETIME_SECONDS = 3_600
 
-export interface StubIssuerOptions {
+interface StubIssuerOptions {
   failure: 'accessDenied' | 'planScopeDenied' | 'wrongNonce' | 'wrongSignature' | null
   /** If true, each connection is cut before any response. */
   isOffline: boolean

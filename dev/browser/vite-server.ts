@@ -45,3 +45,9 @@ export async function startViteServer(rootDirectory: string, port = 0): Promise<
   })
   return server.listen()
 }
+
+export function getServerUrl(server: ViteDevServer): string {
+  const url = server.resolvedUrls?.local[0]
+  if (!url) throw new Error('The Vite server has no local URL')
+  return url
+}

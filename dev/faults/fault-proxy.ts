@@ -1,7 +1,6 @@
 import { once } from 'node:events'
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net'
-
-const LOOPBACK_HOST = '127.0.0.1'
+import { connect, createServer, type Socket } from 'node:net'
+import { listenOnLoopback, LOOPBACK_HOST } from '../../apps/mac/src/fact-check/loopback'
 
 /** A TCP proxy between two loopback ports that can stall or cut its connections. */
 export class FaultProxy {
@@ -18,9 +17,8 @@ export class FaultProxy {
   }
 
   /** Listens on a free port, and resolves it. */
-  async listen(): Promise<number> {
-    await once(this.server.listen(0, LOOPBACK_HOST), 'listening')
-    return (this.server.address() as AddressInfo).port
+  listen(): Promise<number> {
+    return listenOnLoopback(this.server, 0)
   }
 
   /** From now on neither side receives data, or learns that the other side closed. */

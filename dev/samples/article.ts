@@ -1,6 +1,6 @@
 import type { Verdict } from '@tellpad/shared/fact-check'
 
-export interface SampleSentence {
+interface SampleSentence {
   text: string
   /** Null for a sentence that states no checkable fact. */
   verdict: Verdict | null

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
-import { startViteServer } from '../../browser/vite-server'
+import { getServerUrl, startViteServer } from '../../browser/vite-server'
 import { startSampleMac } from '../../mac/sample-mac'
 import { serveSockets } from './sockets'
 
@@ -22,4 +22,4 @@ const viteServer = await startViteServer(
   PREFERRED_PORT,
 )
 serveSockets(viteServer, mac)
-console.log(`Tellpad preview: ${viteServer.resolvedUrls?.local[0]}`)
+console.log(`Tellpad preview: ${getServerUrl(viteServer)}`)

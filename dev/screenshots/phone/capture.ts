@@ -1,8 +1,7 @@
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import type { Browser, Page } from 'playwright-core'
-import { launchChromium } from '../../browser/chromium'
-import { startViteServer } from '../../browser/vite-server'
+import { LOAD_TIMEOUT_MS, runWithVitePages } from '../../browser/vite-pages'
 import type { CaptureScreenshots } from '../types'
 import { DEVICES, type Device } from './devices'
 import { PhoneDriver } from './phone-driver'
@@ -10,8 +9,6 @@ import { SCENES, type Scene } from './scenes'
 
 const PAGE_DIRECTORY = fileURLToPath(new URL('.', import.meta.url))
 const COLOR_SCHEMES = ['light', 'dark'] as const
-/** The first load waits for Vite to bundle the dependencies. */
-const LOAD_TIMEOUT_MS = 180_000
 /** The Welcome shapes have entered by now, and a played pattern is still highlighted. */
 const ANIMATION_TIME_MS = 700
 
@@ -54,11 +51,7 @@ async function captureScene(page: Page, scene: Scene, pathPrefix: string): Promi
 }
 
 export const captureScreenshots: CaptureScreenshots = async (outputDirectory, nameFilter) => {
-  const server = await startViteServer(PAGE_DIRECTORY)
-  const url = server.resolvedUrls?.local[0]
-  const browser = await launchChromium()
-  try {
-    if (!url) throw new Error('The Vite server has no local URL')
+  await runWithVitePages(PAGE_DIRECTORY, async (browser, baseUrl) => {
     for (const device of DEVICES) {
       const scenes = Object.entries(SCENES).filter(
         ([name]) =>
@@ -66,14 +59,11 @@ export const captureScreenshots: CaptureScreenshots = async (outputDirectory, na
           (device.scenePattern?.test(name) ?? true),
       )
       if (scenes.length === 0) continue
-      const page = await openPage(browser, url, device)
+      const page = await openPage(browser, baseUrl, device)
       for (const [name, scene] of scenes) {
         await captureScene(page, scene, join(outputDirectory, `${name}-${device.name}`))
       }
       await page.close()
     }
-  } finally {
-    await browser.close()
-    await server.close()
-  }
+  })
 }

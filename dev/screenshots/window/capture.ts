@@ -2,25 +2,23 @@ import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import type { Page } from 'playwright-core'
 import { WINDOW_SIZE } from '../../../apps/mac/src/app/window-position'
-import { launchChromium } from '../../browser/chromium'
-import { startViteServer } from '../../browser/vite-server'
+import { LOAD_TIMEOUT_MS, runWithVitePages } from '../../browser/vite-pages'
 import type { CaptureScreenshots } from '../types'
 import { scenarios } from './scenarios'
 import type { Step } from './types'
 
+const PAGE_DIRECTORY = fileURLToPath(new URL('.', import.meta.url))
+
 export const captureScreenshots: CaptureScreenshots = async (outputDirectory, nameFilter) => {
-  const browser = await launchChromium()
-  const server = await startViteServer(fileURLToPath(new URL('.', import.meta.url)))
-  try {
+  await runWithVitePages(PAGE_DIRECTORY, async (browser, baseUrl) => {
     const page = await browser.newPage({
-      baseURL: server.resolvedUrls?.local[0],
       viewport: WINDOW_SIZE,
       deviceScaleFactor: 2,
       reducedMotion: 'reduce',
     })
     for (const [name, { steps = [] }] of Object.entries(scenarios)) {
       if (!name.includes(nameFilter)) continue
-      await page.goto(`/?scenario=${name}`)
+      await page.goto(`${baseUrl}?scenario=${name}`, { timeout: LOAD_TIMEOUT_MS })
       await page.getByRole('main').waitFor()
       for (const step of steps) await performStep(page, step)
       await page.mouse.move(0, 0)
@@ -29,10 +27,7 @@ export const captureScreenshots: CaptureScreenshots = async (outputDirectory, na
         await page.screenshot({ path: join(outputDirectory, `${name}-${colorScheme}.png`) })
       }
     }
-  } finally {
-    await browser.close()
-    await server.close()
-  }
+  })
 }
 
 function performStep(page: Page, step: Step): Promise<void> {

@@ -1,6 +1,6 @@
 import { once } from 'node:events'
-import type { Server } from 'node:http'
-import type { AddressInfo } from 'node:net'
+import type { Server as HttpServer } from 'node:http'
+import type { AddressInfo, Server } from 'node:net'
 
 export const LOOPBACK_HOST = '127.0.0.1'
 
@@ -15,7 +15,7 @@ export async function listenOnLoopback(server: Server, port: number): Promise<nu
 }
 
 /** Stops listening and destroys every HTTP connection. Upgraded sockets are the caller's to close. */
-export function closeServer(server: Server): Promise<void> {
+export function closeServer(server: HttpServer): Promise<void> {
   return new Promise((resolve) => {
     server.close(() => resolve())
     server.closeAllConnections()

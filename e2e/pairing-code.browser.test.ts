@@ -19,14 +19,8 @@ const outputDirectory = createTemporaryDirectory()
 let browser, macApp, page, phone
 
 beforeAll(async () => {
-  const viteArguments = [
-    'build',
-    '--config',
-    'vite.renderer.config.ts',
-    '--outDir',
-    outputDirectory,
-  ]
-  await promisify(execFile)('npx', ['vite', ...viteArguments], {
+  const buildOptions = ['--config', 'vite.renderer.config.ts', '--outDir', outputDirectory]
+  await promisify(execFile)('npx', ['vite', 'build', ...buildOptions], {
     cwd: MAC_DIRECTORY,
     // Jest sets NODE_ENV to "test", which would select React's development build.
     env: { ...process.env, NODE_ENV: 'production' },

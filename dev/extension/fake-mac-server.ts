@@ -17,7 +17,7 @@ export interface FakeMacServer {
   /** Everything that the extension has sent, oldest first. */
   messages: ExtensionMessage[]
   /** Sends `message` now, and in reply to each later `hello`. Null closes each connection. */
-  setGreeting(message: CheckerMessage | null): void
+  setHelloReply(message: CheckerMessage | null): void
   sendMessage(message: CheckerMessage): void
   /** Runs `action`, and resolves with the first `rest` that arrives after it began. */
   captureRest(action: () => Promise<unknown>): Promise<RestMessage>
@@ -28,7 +28,7 @@ export async function startFakeMacServer(): Promise<FakeMacServer> {
   const httpServer = createServer()
   const server = new WebSocketServer({ server: httpServer })
   const messages: ExtensionMessage[] = []
-  let greeting: CheckerMessage | null = READY_STATUS
+  let helloReply: CheckerMessage | null = READY_STATUS
 
   function sendMessage(message: CheckerMessage | null): void {
     for (const socket of server.clients) {
@@ -41,7 +41,7 @@ export async function startFakeMacServer(): Promise<FakeMacServer> {
     socket.on('message', (data: Buffer) => {
       const message = extensionMessageSchema.parse(JSON.parse(data.toString()))
       messages.push(message)
-      if (message.t === 'hello') sendMessage(greeting)
+      if (message.t === 'hello') sendMessage(helloReply)
       if (message.t === 'ping') sendMessage({ t: 'pong' })
     })
   })
@@ -50,8 +50,8 @@ export async function startFakeMacServer(): Promise<FakeMacServer> {
     port: await listenOnLoopback(httpServer, 0),
     messages,
     sendMessage,
-    setGreeting(message) {
-      greeting = message
+    setHelloReply(message) {
+      helloReply = message
       sendMessage(message)
     },
     async captureRest(action) {

@@ -10,7 +10,7 @@ import type { Services } from '../../apps/mobile/src/services/types'
 const MS_PER_DAY = 86_400_000
 const PAIRED_DAYS_AGO = 400
 
-export interface SampleMac extends Partial<PairingPayload> {
+export interface SampleMacOptions extends Partial<PairingPayload> {
   /** Omitted for a Mac that has never connected. */
   connectedDaysAgo?: number
 }
@@ -34,7 +34,7 @@ export function createSamplePayload(overrides: Partial<PairingPayload> = {}): Pa
 /** Stores a pairing as an earlier run of the app would have. */
 export async function storeSampleMac(
   services: Pick<Services, 'keyValueStorage' | 'secretStorage'>,
-  { connectedDaysAgo, ...overrides }: SampleMac = {},
+  { connectedDaysAgo, ...overrides }: SampleMacOptions = {},
 ): Promise<void> {
   const storage = new PairingStorage(services.keyValueStorage, services.secretStorage)
   storage.saveMac({

@@ -2,7 +2,7 @@ import type { SecretCipher } from '../../apps/mac/src/storage/secret-cipher'
 
 const PREFIX = 'fake-cipher:'
 
-/** Reverses the bytes, so that a test can tell stored text from plaintext. It protects nothing. */
+/** Reverses the bytes, so that stored text differs from plaintext. It protects nothing. */
 export class FakeSecretCipher implements SecretCipher {
   /** False simulates a locked keychain or a denied keychain prompt. */
   isAvailable = true

@@ -21,7 +21,7 @@ export class FaultProxy {
     return listenOnLoopback(this.server, 0)
   }
 
-  /** From now on neither side receives data, or learns that the other side closed. */
+  /** From now on neither side receives data, or the other side's close. */
   stallTraffic(): void {
     this.heldOperations ??= []
   }

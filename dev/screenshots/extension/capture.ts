@@ -22,7 +22,7 @@ export const captureScreenshots: CaptureScreenshots = async (outputDirectory, na
     for (const [name, runScenario] of Object.entries({ ...cardScenarios, ...popupScenarios })) {
       if (!name.includes(nameFilter)) continue
       await browser.overwriteSettings({ version: 1, isDenied: false, siteChoices: NO_SITES })
-      mac.setGreeting(READY_STATUS)
+      mac.setHelloReply(READY_STATUS)
       const page = await browser.context.newPage()
       const capturedPage = await runScenario({ browser, mac, pageServer, page })
       for (const colorScheme of ['light', 'dark'] as const) {

@@ -10,10 +10,13 @@ async function openPopupWithText({ browser, page }: ScenarioContext, text: strin
   return popup
 }
 
-function createConnectionScenario(greeting: CheckerMessage | null, expectedText: string): Scenario {
+function createConnectionScenario(
+  helloReply: CheckerMessage | null,
+  expectedText: string,
+): Scenario {
   return async (context) => {
     const { browser, mac, page, pageServer } = context
-    mac.setGreeting(greeting)
+    mac.setHelloReply(helloReply)
     await page.goto(pageServer.addPage('', 'news.example.test'))
     await browser.setSiteEnabled(page, true)
     return openPopupWithText(context, expectedText)

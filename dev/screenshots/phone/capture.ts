@@ -5,7 +5,7 @@ import { LOAD_TIMEOUT_MS, runWithVitePages } from '../../browser/vite-pages'
 import type { CaptureScreenshots } from '../types'
 import { DEVICES, type Device } from './devices'
 import { PhoneDriver } from './phone-driver'
-import { SCENES, type Scene } from './scenes'
+import { SCENARIOS, type Scenario } from './scenarios'
 
 const PAGE_DIRECTORY = fileURLToPath(new URL('.', import.meta.url))
 const COLOR_SCHEMES = ['light', 'dark'] as const
@@ -34,13 +34,13 @@ async function openPage(browser: Browser, url: string, device: Device): Promise<
   return page
 }
 
-async function captureScene(page: Page, scene: Scene, pathPrefix: string): Promise<void> {
+async function captureScenario(page: Page, scenario: Scenario, pathPrefix: string): Promise<void> {
   const services = await page.evaluateHandle(
     (macs) => window.phonePage.createServices(macs),
-    scene.macs ?? [],
+    scenario.macs ?? [],
   )
   const phone = new PhoneDriver(page, services)
-  for (const runStep of scene.steps) await runStep(phone)
+  for (const runStep of scenario.steps) await runStep(phone)
 
   await page.evaluate((timeMs) => window.phonePage.pauseAnimations(timeMs), ANIMATION_TIME_MS)
   for (const colorScheme of COLOR_SCHEMES) {
@@ -53,15 +53,15 @@ async function captureScene(page: Page, scene: Scene, pathPrefix: string): Promi
 export const captureScreenshots: CaptureScreenshots = async (outputDirectory, nameFilter) => {
   await runWithVitePages(PAGE_DIRECTORY, async (browser, baseUrl) => {
     for (const device of DEVICES) {
-      const scenes = Object.entries(SCENES).filter(
+      const scenarios = Object.entries(SCENARIOS).filter(
         ([name]) =>
           `${name}-${device.name}`.includes(nameFilter) &&
-          (device.scenePattern?.test(name) ?? true),
+          (device.scenarioPattern?.test(name) ?? true),
       )
-      if (scenes.length === 0) continue
+      if (scenarios.length === 0) continue
       const page = await openPage(browser, baseUrl, device)
-      for (const [name, scene] of scenes) {
-        await captureScene(page, scene, join(outputDirectory, `${name}-${device.name}`))
+      for (const [name, scenario] of scenarios) {
+        await captureScenario(page, scenario, join(outputDirectory, `${name}-${device.name}`))
       }
       await page.close()
     }

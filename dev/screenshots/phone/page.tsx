@@ -1,7 +1,7 @@
 import { flushSync } from 'react-dom'
 import { createRoot } from 'react-dom/client'
 import App from '../../../apps/mobile/src/App'
-import { storeSampleMac, type SampleMac } from '../../fakes/paired-mac'
+import { storeSampleMac, type SampleMacOptions } from '../../fakes/paired-mac'
 import { createFakePhoneServices, type FakePhoneServices } from '../../fakes/phone-services'
 import { emulateFontScale } from './font-scale'
 
@@ -27,7 +27,7 @@ const phonePage = {
   emulateFontScale,
   waitForRender,
   pauseAnimations,
-  async createServices(macs: SampleMac[]): Promise<FakePhoneServices> {
+  async createServices(macs: SampleMacOptions[]): Promise<FakePhoneServices> {
     const services = createFakePhoneServices()
     for (const mac of macs) await storeSampleMac(services, mac)
     return services

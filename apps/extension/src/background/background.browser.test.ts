@@ -89,8 +89,8 @@ describe('the connection', () => {
     await openPage(ARTICLE_HTML)
     const rest = await restOnText('Moon')
     const repeatedRest = await harness.mac.captureRest(() => {
-      harness.mac.setGreeting(null)
-      harness.mac.setGreeting(READY_STATUS)
+      harness.mac.setHelloReply(null)
+      harness.mac.setHelloReply(READY_STATUS)
     })
     expect(repeatedRest).toEqual(rest)
   })

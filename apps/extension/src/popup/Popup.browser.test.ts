@@ -24,8 +24,8 @@ test.each([
   ['Approve this browser', { t: 'approvalPending', confirmationCode: '4827' }, '4827'],
   ['Update this extension', { t: 'unsupportedVersion', v: 2 }, 'same version'],
   ['No phone connected', { ...READY_STATUS, pauseReason: 'noPhone' }, 'on your phone'],
-])('shows "%s" with its next step', async (title, greeting, expectedText) => {
-  harness.mac.setGreeting(greeting)
+])('shows "%s" with its next step', async (title, helloReply, expectedText) => {
+  harness.mac.setHelloReply(helloReply)
   const popup = await openPopup(title)
   expect(await popup.getByRole('status').innerText()).toContain(expectedText)
 })
@@ -37,7 +37,7 @@ test('has no switch for a page that cannot be checked', async () => {
 })
 
 test('does not ask again after a denial, even once the worker has restarted', async () => {
-  harness.mac.setGreeting({ t: 'approvalDenied' })
+  harness.mac.setHelloReply({ t: 'approvalDenied' })
   await (await openPopup('This browser was denied')).close()
   await stopWorker(harness.page)
   await openPopup('This browser was denied')
@@ -45,7 +45,7 @@ test('does not ask again after a denial, even once the worker has restarted', as
 })
 
 test('"Ask again" offers a new token', async () => {
-  harness.mac.setGreeting({ t: 'approvalDenied' })
+  harness.mac.setHelloReply({ t: 'approvalDenied' })
   const popup = await openPopup('This browser was denied')
   await popup.getByRole('button', { name: 'Ask again' }).click()
   await waitUntil(() => listMessages('hello').length === 2)

@@ -48,7 +48,7 @@ const UNREADABLE_SETTINGS: StatusSummary = {
   action: { label: 'Reset settings', command: { t: 'resetSettings' } },
 }
 
-/** Chooses the one thing that the user most needs to know, and its next step. */
+/** Chooses the status with the highest priority, and its next step. */
 export function summarizeStatus(state: PopupState, site: SiteStatus): StatusSummary {
   if (state.settingsError === 'unreadable') return UNREADABLE_SETTINGS
   const { connection } = state

@@ -28,7 +28,7 @@ beforeAll(async () => {
 afterEach(async () => {
   for (const page of harness.browser.context.pages()) if (page !== harness.page) await page.close()
   await harness.page.mouse.move(0, 0)
-  harness.mac.setGreeting(READY_STATUS)
+  harness.mac.setHelloReply(READY_STATUS)
 })
 
 afterAll(async () => {

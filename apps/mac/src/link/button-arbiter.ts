@@ -2,7 +2,7 @@ import type { InputAction, InputDriver, MouseButton } from '../gestures/input-ac
 
 /**
  * Shares one input driver between sessions. A button belongs to the session that pressed it last,
- * so a dead session's timeout cannot end a live session's drag.
+ * so one session's timeout cannot end another session's drag.
  */
 export class ButtonArbiter {
   private readonly ownerSessionIds = new Map<MouseButton, number>()

@@ -27,7 +27,7 @@ describe('eviction order', () => {
 describe('while 500 idle or malformed connections arrive', () => {
   const mac = setUpMac()
 
-  async function connectBadPeers(peerCount) {
+  async function connectUnauthenticatedPeers(peerCount) {
     const sockets = []
     for (let index = 0; index < peerCount; index++) {
       const socket = await mac.connectSocket()
@@ -41,8 +41,8 @@ describe('while 500 idle or malformed connections arrive', () => {
   }
 
   test('a paired phone still connects and moves the cursor', async () => {
-    await connectBadPeers(250)
-    const [phone] = await Promise.all([mac.connectPhone(), connectBadPeers(250)])
+    await connectUnauthenticatedPeers(250)
+    const [phone] = await Promise.all([mac.connectPhone(), connectUnauthenticatedPeers(250)])
     await phone.deliverMessages(
       createTouch(0, 'pad', 'began'),
       createTouch(100, 'pad', 'moved', 0.7),
@@ -51,7 +51,7 @@ describe('while 500 idle or malformed connections arrive', () => {
   })
 
   test('only 32 of them stay open', async () => {
-    const sockets = [...(await connectBadPeers(499)), await mac.connectSocket()]
+    const sockets = [...(await connectUnauthenticatedPeers(499)), await mac.connectSocket()]
     const countOpenSockets = () => sockets.filter((socket) => !socket.closed).length
     await waitUntil(() => countOpenSockets() <= 32)
     expect(countOpenSockets()).toBe(32)

@@ -53,17 +53,17 @@ test('closing the server leaves no timer', async () => {
   expect(jest.getTimerCount()).toBe(0)
 })
 
-test('a dead session cannot release a button that a live session pressed later', async () => {
-  const deadPhone = await mac.connectPhone()
-  const livePhone = await mac.connectPhone()
-  await deadPhone.deliverMessages(...createButtonHold(0))
-  await livePhone.deliverMessages(...createButtonHold(0))
+test('a closed session cannot release a button that another session pressed later', async () => {
+  const earlierPhone = await mac.connectPhone()
+  const laterPhone = await mac.connectPhone()
+  await earlierPhone.deliverMessages(...createButtonHold(0))
+  await laterPhone.deliverMessages(...createButtonHold(0))
 
-  deadPhone.socket.destroy()
+  earlierPhone.socket.destroy()
   await waitUntil(() => mac.getPhones().length === 1)
   expect(mac.getButtonStates()).toEqual(['down', 'down'])
 
-  await livePhone.deliverMessages(createTouch(200, 'left', 'ended'))
+  await laterPhone.deliverMessages(createTouch(200, 'left', 'ended'))
   expect(mac.getButtonStates()).toEqual(['down', 'down', 'up'])
 })
 

@@ -45,7 +45,7 @@ export function createAppNapSetter(libraryPaths: LibraryPaths): (isPrevented: bo
     if (activity) return
     const selector = objc.getSelector('beginActivityWithOptions:reason:')
     // The result is autoreleased, and the activity would end with it.
-    activity = coreFoundation.withString(ACTIVITY_REASON, (reason) =>
+    activity = coreFoundation.runWithString(ACTIVITY_REASON, (reason) =>
       objc.retain(objc.beginActivity(processInfo, selector, ACTIVITY_OPTIONS, reason)),
     )
   }

@@ -37,7 +37,7 @@ export class CoreFoundation {
   }
 
   /** Passes `text` to `callback` as a temporary CFString. */
-  withString<Result>(text: string, callback: (string: Pointer) => Result): Result {
+  runWithString<Result>(text: string, callback: (string: Pointer) => Result): Result {
     return this.withObject(this.functions.createString(null, text, UTF8_ENCODING), callback)
   }
 

@@ -47,11 +47,13 @@ export function createPreferenceReader(libraryPaths: LibraryPaths): PreferenceRe
 
   return {
     synchronizeDomain(domain) {
-      coreFoundation.withString(domain, (domainString) => functions.synchronize(domainString))
+      coreFoundation.runWithString(domain, (domainString) => functions.synchronize(domainString))
     },
     readValue(domain, key) {
-      const object = coreFoundation.withString(domain, (domainString) =>
-        coreFoundation.withString(key, (keyString) => functions.copyValue(keyString, domainString)),
+      const object = coreFoundation.runWithString(domain, (domainString) =>
+        coreFoundation.runWithString(key, (keyString) =>
+          functions.copyValue(keyString, domainString),
+        ),
       )
       return object === null ? null : coreFoundation.withObject(object, decodeValue)
     },

@@ -22,7 +22,7 @@ export function createActivityReporter(
   return () => {
     if (performance.now() - reportedAtMs < REPORT_INTERVAL_MS) return
     reportedAtMs = performance.now()
-    coreFoundation.withString(ASSERTION_NAME, (name) => {
+    coreFoundation.runWithString(ASSERTION_NAME, (name) => {
       declareUserActivity(name, LOCAL_USER_TYPE, assertionId)
     })
   }

@@ -14,7 +14,7 @@ export const HANDSHAKE_TIMEOUT_MS = 5_000
 export const PING_INTERVAL_MS = 2_000
 /** Either side closes a session after this long without an authenticated frame. */
 export const SESSION_TIMEOUT_MS = 6_000
-/** A stationary finger is resent at this interval, so the Mac can tell a hold from a stall. */
+/** A stationary finger is resent at this interval, which distinguishes a hold from a stall. */
 export const TOUCH_RESEND_INTERVAL_MS = 100
 
 /** Touch surface size in points, until the phone sends `surfaceSize`. */

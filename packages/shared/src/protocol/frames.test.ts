@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { encodeFrame, encodeUint32, FrameDecoder } from './frames'
 
-const toArrays = (bodies) => bodies.map((body) => Array.from(body))
+const convertToArrays = (bodies) => bodies.map((body) => Array.from(body))
 
 test('any chunking of a byte stream gives the same frames', () => {
   const bodiesArbitrary = fc.array(fc.uint8Array({ minLength: 1, maxLength: 300 }))
@@ -16,7 +16,7 @@ test('any chunking of a byte stream gives the same frames', () => {
         decodedBodies.push(...decoder.decodeChunk(stream.subarray(0, chunkSize)).bodies)
         stream = stream.subarray(chunkSize)
       }
-      expect(toArrays(decodedBodies)).toEqual(toArrays(bodies))
+      expect(convertToArrays(decodedBodies)).toEqual(convertToArrays(bodies))
     }),
     { seed: 1 },
   )
@@ -36,5 +36,5 @@ test.each([0, 16_385, 0xffffffff])(
 
 test('frames before an invalid length are still returned', () => {
   const chunk = Buffer.concat([encodeFrame(Uint8Array.of(7)), encodeUint32(0)])
-  expect(toArrays(new FrameDecoder().decodeChunk(chunk).bodies)).toEqual([[7]])
+  expect(convertToArrays(new FrameDecoder().decodeChunk(chunk).bodies)).toEqual([[7]])
 })

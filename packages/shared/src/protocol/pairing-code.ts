@@ -20,7 +20,7 @@ const pairingPayloadSchema = z.object({
   host: z.ipv4().optional().catch(undefined),
 })
 
-/** `id` and `secret` tell a later Tellpad code from unrelated JSON that has a `v` field. */
+/** `id` and `secret` distinguish a later Tellpad code from unrelated JSON that has a `v` field. */
 const newerPayloadSchema = z.object({
   v: z.int().gt(PROTOCOL_VERSION),
   id: z.string(),

@@ -11,7 +11,7 @@ const BEFORE_WORD = /(?<=\s)(?=\S)/
 const MIN_WORD_COUNT = 3
 const wordSegmenter = new Intl.Segmenter(undefined, { granularity: 'word' })
 
-function hasEnoughWords(sentences: TextSpan[]): boolean {
+function hasMinimumWordCount(sentences: TextSpan[]): boolean {
   let wordCount = 0
   for (const { isWordLike } of wordSegmenter.segment(sentences.map(({ text }) => text).join(' '))) {
     if (isWordLike) wordCount += 1
@@ -38,7 +38,7 @@ function splitParagraphs(block: TextBlock, segmenter: Segmenter): TextSpan[][] {
     .flatMap((group) => (group.length === 1 ? group.flatMap(splitLongSentence) : [group]))
     .slice(block.isStartTruncated ? 1 : 0, block.isEndTruncated ? -1 : undefined)
     .map((group) => group.map(cleanSpan).filter(isSendable))
-    .filter(hasEnoughWords)
+    .filter(hasMinimumWordCount)
 }
 
 /** Finds the sentence at `offset` in the first block, its paragraph, and the paragraphs after it. */

@@ -42,11 +42,11 @@ function measureBlockClipping(
   parentClipRect: Rect,
 ): Clipping {
   const escapesParent = isPositioned(style)
-  const isClippedAway =
+  const isFullyClipped =
     (escapesParent && style.clip !== 'auto') ||
     style.contentVisibility === 'hidden' ||
     EMPTY_CLIP_PATH.test(style.clipPath)
-  if (isClippedAway) return FULL_CLIPPING
+  if (isFullyClipped) return FULL_CLIPPING
 
   const outerClipRect = escapesParent ? INFINITE_RECT : parentClipRect
   const box = intersectRects(element.getBoundingClientRect(), outerClipRect)

@@ -93,8 +93,8 @@ export function lookUpText(point: Point, tree: FlatTree): TextLookup | null {
   if (!walker.isStartVisible()) return null
 
   const language = ancestors.map((element) => element.getAttribute('lang')).find(Boolean) ?? ''
-  const forwardTokens = walker.walk('forward')
-  const before = readRun(walker.walk('backward'), BACKWARD_LENGTH, MAX_WINDOW_NODE_COUNT)
+  const forwardTokens = walker.walkTokens('forward')
+  const before = readRun(walker.walkTokens('backward'), BACKWARD_LENGTH, MAX_WINDOW_NODE_COUNT)
   const after = readRun(forwardTokens, FORWARD_LENGTH, MAX_WINDOW_NODE_COUNT)
   const nextBlocks = after.isTruncated ? [] : readNextBlocks(forwardTokens, language)
   return {

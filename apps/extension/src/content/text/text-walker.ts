@@ -37,7 +37,7 @@ export class TextWalker {
     return parent !== undefined && isTextVisible(this.start.node, parent)
   }
 
-  *walk(direction: Direction): Generator<TextToken, void> {
+  *walkTokens(direction: Direction): Generator<TextToken, void> {
     const stack = [...this.ancestors]
     const startParent = stack.at(-1)
     if (!startParent) return

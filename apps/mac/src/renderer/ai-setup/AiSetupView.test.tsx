@@ -12,7 +12,7 @@ import {
   getViewTitle,
   rejectCommands,
   renderApp,
-  withinView,
+  getViewQueries,
 } from '../test-support/render-app'
 
 const NO_ACCOUNT = { kind: 'none' }
@@ -79,7 +79,7 @@ describe('ChatGPT', () => {
 
   test('a failure that names no field is shown as an alert', async () => {
     await renderSetupView({ setup: createFailure(null) })
-    expect(withinView().getByRole('alert').textContent).toMatch(/It failed.*Fix it/)
+    expect(getViewQueries().getByRole('alert').textContent).toMatch(/It failed.*Fix it/)
   })
 })
 

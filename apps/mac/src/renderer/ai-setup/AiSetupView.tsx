@@ -24,18 +24,18 @@ export default function AiSetupView({ factCheck }: { factCheck: FactCheckState }
   const formId = useId()
   const hasBaseUrl = values.method === 'apiKey' && values.baseUrl.trim() !== ''
 
-  function goBack(): void {
+  function navigateBack(): void {
     setViewName(account.kind === 'none' ? 'home' : 'ai')
   }
 
   if (setup.status === 'waitingForBrowser') {
-    return <SignInWaitView onBack={goBack} onCancel={cancelSetup} />
+    return <SignInWaitView onBack={navigateBack} onCancel={cancelSetup} />
   }
 
   return (
     <View
       title="Choose an AI"
-      onBack={goBack}
+      onBack={navigateBack}
       footer={
         <SetupFooter formId={formId} method={values.method} setup={setup} onCancel={cancelSetup} />
       }

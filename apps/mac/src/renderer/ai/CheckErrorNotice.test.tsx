@@ -1,9 +1,9 @@
 /** @jest-environment jsdom */
 import { checkErrorExplanations } from '@tellpad/shared/fact-check'
-import { clickButton, getViewTitle, renderApp, withinView } from '../test-support/render-app'
+import { clickButton, getViewTitle, renderApp, getViewQueries } from '../test-support/render-app'
 
 function getAlertText() {
-  return withinView().getByRole('alert').textContent
+  return getViewQueries().getByRole('alert').textContent
 }
 
 test.each([
@@ -48,5 +48,5 @@ test.each(Object.keys(checkErrorExplanations))(
 test('the AI view shows the error without a button that opens the AI view', async () => {
   await renderApp({ factCheck: { lastError: 'modelUnavailable' } }, /^AI/)
   expect(getAlertText()).toContain('That model isn’t available')
-  expect(withinView().queryByRole('button', { name: 'Choose a model' })).toBeNull()
+  expect(getViewQueries().queryByRole('button', { name: 'Choose a model' })).toBeNull()
 })

@@ -8,7 +8,7 @@ import {
   getViewText,
   rejectCommands,
   renderApp,
-  withinView,
+  getViewQueries,
 } from '../test-support/render-app'
 
 const PENDING = { extension: { approvalRequests: [SAMPLE_APPROVAL_REQUEST] } }
@@ -68,5 +68,5 @@ test('several requests are shown one at a time, the oldest first', async () => {
 test('a rejected answer is reported inside the dialog', async () => {
   rejectCommands(await renderApp(PENDING))
   await clickButton('Approve')
-  expect(withinView().getByRole('alert').textContent).toContain('wasn’t saved')
+  expect(getViewQueries().getByRole('alert').textContent).toContain('wasn’t saved')
 })

@@ -5,13 +5,13 @@ import {
   clickButton,
   getViewText,
   renderApp,
-  withinView,
+  getViewQueries,
 } from '../test-support/render-app'
 
 const CODE_VISIBLE = { pairing: { ...SAMPLE_PAIRING, pairingCode: '{"v":1}' } }
 
 function queryQrImage() {
-  return withinView().queryByRole('img', { name: 'Pairing code' })
+  return getViewQueries().queryByRole('img', { name: 'Pairing code' })
 }
 
 describe('pairing code', () => {
@@ -46,7 +46,7 @@ describe('status', () => {
     ['Phone connected', {}],
   ])('has the headline "%s"', async (title, changes) => {
     await renderApp(changes)
-    expect(withinView().getByRole('heading', { level: 2 }).textContent).toBe(title)
+    expect(getViewQueries().getByRole('heading', { level: 2 }).textContent).toBe(title)
   })
 
   test('lists each connected phone with its fact alerts setting', async () => {
@@ -56,7 +56,7 @@ describe('status', () => {
         { sessionId: 2, address: '10.0.0.6', hasFactAlerts: false },
       ],
     })
-    const lines = withinView()
+    const lines = getViewQueries()
       .getAllByRole('listitem')
       .map((item) => item.textContent)
     expect(lines).toEqual(['10.0.0.5 · Fact alerts on', '10.0.0.6 · Fact alerts off'])
@@ -93,7 +93,7 @@ describe('checklist', () => {
     ['Browser extension Browsers can’t connect', { extension: { port: null } }],
   ])('has the row "%s"', async (name, changes) => {
     await renderApp(changes)
-    expect(withinView().queryByRole('button', { name })).not.toBeNull()
+    expect(getViewQueries().queryByRole('button', { name })).not.toBeNull()
   })
 })
 
@@ -117,7 +117,7 @@ describe('tap to click notice', () => {
 describe('errors', () => {
   test('none is shown when everything works', async () => {
     await renderApp()
-    expect(withinView().queryByRole('alert')).toBeNull()
+    expect(getViewQueries().queryByRole('alert')).toBeNull()
   })
 
   test.each([
@@ -146,7 +146,7 @@ describe('errors', () => {
     ['a Bonjour failure', { bonjour: 'failed' }, 'scan the code again'],
   ])('%s has a next step', async (_condition, changes, nextStep) => {
     await renderApp({ pairing: { ...SAMPLE_PAIRING, ...changes } })
-    expect(withinView().getByRole('alert').textContent).toContain(nextStep)
+    expect(getViewQueries().getByRole('alert').textContent).toContain(nextStep)
   })
 
   test('denied Bonjour opens the Local Network settings', async () => {

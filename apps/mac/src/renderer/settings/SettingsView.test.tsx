@@ -7,7 +7,7 @@ import {
   getViewText,
   getViewTitle,
   renderApp,
-  withinView,
+  getViewQueries,
 } from '../test-support/render-app'
 
 test.each([
@@ -39,8 +39,8 @@ test.each([
 describe('trackpad settings', () => {
   test('are listed with their values', async () => {
     await renderApp({}, 'Settings')
-    expect(withinView().getByText('Natural scrolling').nextSibling.textContent).toBe('On')
-    expect(withinView().getByText('Three-finger drag').nextSibling.textContent).toBe('Off')
+    expect(getViewQueries().getByText('Natural scrolling').nextSibling.textContent).toBe('On')
+    expect(getViewQueries().getByText('Three-finger drag').nextSibling.textContent).toBe('Off')
   })
 
   test('from the Mac can be changed in System Settings', async () => {

@@ -28,7 +28,7 @@ export function rejectCommands(api) {
 }
 
 /** Queries the open dialog if there is one, and otherwise the visible view. */
-export function withinView() {
+export function getViewQueries() {
   return within(getActiveContainer())
 }
 
@@ -41,11 +41,11 @@ export function getViewTitle() {
 }
 
 export function clickButton(name) {
-  return userEvent.click(withinView().getByRole('button', { name }))
+  return userEvent.click(getViewQueries().getByRole('button', { name }))
 }
 
 export function getField(label) {
-  return withinView().getByLabelText(label)
+  return getViewQueries().getByLabelText(label)
 }
 
 export function getFieldError(label) {

@@ -14,7 +14,7 @@ import {
 const encodeJsonFrame = (value) => encodeFrame(encodeUtf8(JSON.stringify(value)))
 const createNewerMac = (id) =>
   createScriptedPeer(encodeJsonFrame({ t: 'unsupportedVersion', v: 2, id }))
-/** Creates a peer that hands each connection to the next of `peers`. */
+/** Creates a peer that delegates each connection to the next of `peers`. */
 const createPeerSequence = (...peers) => ({
   acceptSocket: (socket) => peers.shift().acceptSocket(socket),
 })

@@ -95,7 +95,7 @@ class TcpMacLink implements MacLink {
     })
   }
 
-  /** `reconnecting` and `failed` stay in place while their attempts run. */
+  /** `reconnecting` and `failed` remain the state while their attempts run. */
   private reportProgress(state: 'discovering' | 'handshaking'): void {
     const previousState = state === 'discovering' ? 'handshaking' : 'discovering'
     if (this.linkState.state === previousState) this.setLinkState({ state })

@@ -12,12 +12,17 @@ import type { HapticEngine, HapticPattern, HapticPulse } from '../haptics/types'
 /** Otherwise a silent ringer suppresses every vibration on Android. */
 const OPTIONS: HapticOptions = { ignoreAndroidSystemSettings: true }
 
-function toHapticEvent({ startMs, durationMs, intensity, sharpness }: HapticPulse): HapticEvent {
+function convertToHapticEvent({
+  startMs,
+  durationMs,
+  intensity,
+  sharpness,
+}: HapticPulse): HapticEvent {
   const type = durationMs > MAX_TAP_DURATION_MS ? 'continuous' : 'transient'
   return { type, time: startMs, duration: durationMs, intensity, sharpness }
 }
 
-function toNearestPreset({ intensity }: HapticPulse): HapticFeedbackTypes {
+function findNearestPreset({ intensity }: HapticPulse): HapticFeedbackTypes {
   if (intensity > 0.8) return HapticFeedbackTypes.impactHeavy
   if (intensity > 0.55) return HapticFeedbackTypes.impactMedium
   if (intensity > 0.35) return HapticFeedbackTypes.impactLight
@@ -25,12 +30,12 @@ function toNearestPreset({ intensity }: HapticPulse): HapticFeedbackTypes {
 }
 
 function playAsEvents(pattern: HapticPattern): void {
-  triggerPattern(pattern.map(toHapticEvent), OPTIONS)
+  triggerPattern(pattern.map(convertToHapticEvent), OPTIONS)
 }
 
 function playAsPresets(pattern: HapticPattern): void {
   for (const pulse of pattern) {
-    const playPulse = (): void => trigger(toNearestPreset(pulse), OPTIONS)
+    const playPulse = (): void => trigger(findNearestPreset(pulse), OPTIONS)
     if (pulse.startMs === 0) playPulse()
     else setTimeout(playPulse, pulse.startMs)
   }

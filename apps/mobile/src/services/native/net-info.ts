@@ -3,7 +3,7 @@ import { createNanoEvents, type Unsubscribe } from 'nanoevents'
 import { AppState, Platform } from 'react-native'
 import type { NetworkType, ObservableValue } from '../link/types'
 
-function toNetworkType(type: NetInfoStateType): NetworkType {
+function convertToNetworkType(type: NetInfoStateType): NetworkType {
   switch (type) {
     case NetInfoStateType.wifi:
     case NetInfoStateType.ethernet:
@@ -31,7 +31,7 @@ export class NetworkMonitor implements ObservableValue<NetworkType> {
   constructor() {
     // By default, NetInfo requests a Google URL every minute on iOS.
     NetInfo.configure({ reachabilityShouldRun: () => false })
-    NetInfo.addEventListener((state) => this.setNetworkType(toNetworkType(state.type)))
+    NetInfo.addEventListener((state) => this.setNetworkType(convertToNetworkType(state.type)))
     // iOS reports no network change that happens while the app is in the background.
     AppState.addEventListener('change', (status) => {
       if (status === 'active') void NetInfo.refresh()

@@ -8,7 +8,7 @@ const SCAN_OPTIONS: ScanOptions = { type: BONJOUR_SERVICE_NAME, implType: 'DNSSD
 /** The library omits the scope identifier that a link-local address needs. */
 const LINK_LOCAL_IPV6_PATTERN = /^fe80:/i
 
-function toDiscoveredService({ name, txt, ipv4, ipv6, port }: Service): DiscoveredService {
+function convertToDiscoveredService({ name, txt, ipv4, ipv6, port }: Service): DiscoveredService {
   const routableIpv6 = ipv6.filter((host) => !LINK_LOCAL_IPV6_PATTERN.test(host))
   return { name, macId: txt.id ?? null, hosts: [...ipv4, ...routableIpv6], port }
 }
@@ -16,7 +16,7 @@ function toDiscoveredService({ name, txt, ipv4, ipv6, port }: Service): Discover
 /** An error ends the scan silently. The link browses again for each round of attempts. */
 function browseServices(listener: (service: DiscoveredService) => void): Unsubscribe {
   const zeroconf = new Zeroconf()
-  zeroconf.on('resolved', (service) => listener(toDiscoveredService(service)))
+  zeroconf.on('resolved', (service) => listener(convertToDiscoveredService(service)))
   zeroconf.scan(SCAN_OPTIONS)
 
   return () => {

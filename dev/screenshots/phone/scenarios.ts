@@ -1,13 +1,13 @@
 import { formatPairingCode } from '@tellpad/shared/protocol'
 import type { FailReason } from '../../../apps/mobile/src/services/link/types'
-import { createSamplePayload, type SampleMac } from '../../fakes/paired-mac'
+import { createSamplePayload, type SampleMacOptions } from '../../fakes/paired-mac'
 import type { FakePhoneServices } from '../../fakes/phone-services'
 import type { PhoneDriver } from './phone-driver'
 
 type Step = (phone: PhoneDriver) => Promise<unknown>
 
-export interface Scene {
-  macs?: SampleMac[]
+export interface Scenario {
+  macs?: SampleMacOptions[]
   steps: Step[]
 }
 
@@ -54,79 +54,82 @@ const deleteStudio = [swipeLeft(STUDIO.name), pressButton(`Delete ${STUDIO.name}
 const waitForRowToClose: Step = (phone) =>
   phone.page.getByRole('button', { name: `Delete ${STUDIO.name}` }).waitFor({ state: 'hidden' })
 
-const createUnpairedScene = (...steps: Step[]): Scene => ({ steps })
-const createPairedScene = (...steps: Step[]): Scene => ({ macs: [STUDIO], steps })
+const createUnpairedScenario = (...steps: Step[]): Scenario => ({ steps })
+const createPairedScenario = (...steps: Step[]): Scenario => ({ macs: [STUDIO], steps })
 
-export const SCENES: Record<string, Scene> = {
-  'welcome-first-run': createUnpairedScene(launchApp),
-  'welcome-after-delete': createPairedScene(
+export const SCENARIOS: Record<string, Scenario> = {
+  'welcome-first-run': createUnpairedScenario(launchApp),
+  'welcome-after-delete': createPairedScenario(
     ...openPairedMacs,
     ...deleteStudio,
     pressButton('Back'),
   ),
-  'welcome-unreadable-record': createUnpairedScene(
+  'welcome-unreadable-record': createUnpairedScenario(
     changeFakes((fakes) => fakes.keyValueStorage.setString('mac/damaged', '{')),
     launchApp,
   ),
 
-  'scan-asking': createUnpairedScene(
+  'scan-asking': createUnpairedScenario(
     changeFakes((fakes) => fakes.camera.setPermission('prompting')),
     ...openScan,
   ),
-  'scan-live': createUnpairedScene(...openScan),
-  'scan-invalid': createUnpairedScene(...openScan, scanText('https://example.org')),
-  'scan-newer-version': createUnpairedScene(...openScan, scanText('{"v":2,"id":"a","secret":"b"}')),
-  'scan-denied': createUnpairedScene(
+  'scan-live': createUnpairedScenario(...openScan),
+  'scan-invalid': createUnpairedScenario(...openScan, scanText('https://example.org')),
+  'scan-newer-version': createUnpairedScenario(
+    ...openScan,
+    scanText('{"v":2,"id":"a","secret":"b"}'),
+  ),
+  'scan-denied': createUnpairedScenario(
     changeFakes((fakes) => fakes.camera.setPermission('denied')),
     ...openScan,
   ),
-  'scan-no-camera': createUnpairedScene(
+  'scan-no-camera': createUnpairedScenario(
     changeFakes((fakes) => fakes.camera.setAvailable(false)),
     ...openScan,
   ),
-  'scan-save-failed': createUnpairedScene(
+  'scan-save-failed': createUnpairedScenario(
     changeFakes((fakes) => fakes.secretStorage.failingMethods.add('writeSecret')),
     ...openScan,
     scanText(formatPairingCode(createSamplePayload())),
   ),
 
-  'connecting-finding': createPairedScene(launchApp),
-  'connecting-handshaking': createPairedScene(launchApp, (phone) =>
+  'connecting-finding': createPairedScenario(launchApp),
+  'connecting-handshaking': createPairedScenario(launchApp, (phone) =>
     phone.setLinkState({ state: 'handshaking' }),
   ),
-  'connecting-cancelled': createPairedScene(launchApp, pressButton('Cancel')),
-  'connecting-wifi': createPairedScene(launchApp, failLink('wifi')),
-  'connecting-not-found': createPairedScene(launchApp, failLink('notFound')),
-  'connecting-auth-rejected': createPairedScene(launchApp, failLink('authRejected')),
-  'connecting-network-denied': createPairedScene(launchApp, failLink('localNetworkDenied')),
-  'connecting-version-mismatch': createPairedScene(launchApp, failLink('versionMismatch')),
-  'connecting-secret-missing': createPairedScene(
+  'connecting-cancelled': createPairedScenario(launchApp, pressButton('Cancel')),
+  'connecting-wifi': createPairedScenario(launchApp, failLink('wifi')),
+  'connecting-not-found': createPairedScenario(launchApp, failLink('notFound')),
+  'connecting-auth-rejected': createPairedScenario(launchApp, failLink('authRejected')),
+  'connecting-network-denied': createPairedScenario(launchApp, failLink('localNetworkDenied')),
+  'connecting-version-mismatch': createPairedScenario(launchApp, failLink('versionMismatch')),
+  'connecting-secret-missing': createPairedScenario(
     changeFakes((fakes) => fakes.secretStorage.secrets.clear()),
     launchApp,
   ),
   'connecting-long-name': { macs: [LONG_NAME], steps: [launchApp, failLink('notFound')] },
 
-  'trackpad-introduction': createPairedScene(launchApp, acceptConnection),
-  'trackpad-green': createPairedScene(...openTrackpad),
-  'trackpad-amber': createPairedScene(...openTrackpad, (phone) =>
+  'trackpad-introduction': createPairedScenario(launchApp, acceptConnection),
+  'trackpad-green': createPairedScenario(...openTrackpad),
+  'trackpad-amber': createPairedScenario(...openTrackpad, (phone) =>
     phone.setLinkState({ state: 'reconnecting' }),
   ),
-  'trackpad-red': createPairedScene(...openTrackpad, failLink('notFound')),
-  'trackpad-no-guides': createPairedScene(
+  'trackpad-red': createPairedScenario(...openTrackpad, failLink('notFound')),
+  'trackpad-no-guides': createPairedScenario(
     ...openSettings,
     (phone) => phone.page.getByRole('switch', { name: 'Zone guides' }).click(),
     pressButton('Back'),
     acceptConnection,
     pressButton('Got it'),
   ),
-  'trackpad-accessibility': createPairedScene(
+  'trackpad-accessibility': createPairedScenario(
     ...openTrackpad,
     changeFakes((fakes) => fakes.macLink.emitMessage({ t: 'status', accessibility: false })),
   ),
-  'trackpad-menu': createPairedScene(...openMenu),
+  'trackpad-menu': createPairedScenario(...openMenu),
 
-  settings: createPairedScene(...openSettings, acceptConnection),
-  'settings-save-failed': createPairedScene(
+  settings: createPairedScenario(...openSettings, acceptConnection),
+  'settings-save-failed': createPairedScenario(
     ...openSettings,
     changeFakes((fakes) => fakes.keyValueStorage.failingMethods.add('setString')),
     (phone) => phone.page.getByRole('radio', { name: 'Strong' }).click(),
@@ -141,24 +144,24 @@ export const SCENES: Record<string, Scene> = {
     macs: ALL_MACS,
     steps: [...openPairedMacs, acceptConnection, ...deleteStudio, waitForRowToClose],
   },
-  'paired-macs-delete-failed': createPairedScene(
+  'paired-macs-delete-failed': createPairedScenario(
     changeFakes((fakes) => fakes.secretStorage.failingMethods.add('deleteSecret')),
     ...openPairedMacs,
     ...deleteStudio,
   ),
-  'paired-macs-unreadable-record': createPairedScene(
+  'paired-macs-unreadable-record': createPairedScenario(
     changeFakes((fakes) => fakes.keyValueStorage.setString('mac/damaged', '{')),
     ...openPairedMacs,
   ),
-  'paired-macs-empty': createPairedScene(...openPairedMacs, ...deleteStudio),
+  'paired-macs-empty': createPairedScenario(...openPairedMacs, ...deleteStudio),
 
-  'haptic-preview': createUnpairedScene(launchApp, pressButton('Try haptics')),
-  'haptic-preview-playing': createUnpairedScene(
+  'haptic-preview': createUnpairedScenario(launchApp, pressButton('Try haptics')),
+  'haptic-preview-playing': createUnpairedScenario(
     launchApp,
     pressButton('Try haptics'),
     pressButton('False'),
   ),
-  'haptic-preview-click-off': createPairedScene(
+  'haptic-preview-click-off': createPairedScenario(
     ...openSettings,
     (phone) => phone.page.getByRole('radio', { name: 'Off' }).click(),
     pressButton('Try haptics'),

@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util'
-import { createBase64Schema, decodeBase64, SECRET_BYTES } from '@tellpad/shared/protocol'
+import { decodeBase64, SECRET_BYTES, secretSchema } from '@tellpad/shared/protocol'
 import type { MacStandInOptions } from './mac-stand-in'
 
 function parsePort(text: string): number {
@@ -8,7 +8,7 @@ function parsePort(text: string): number {
 }
 
 function parseSecret(text: string): Uint8Array {
-  if (createBase64Schema(SECRET_BYTES).safeParse(text).success) return decodeBase64(text)
+  if (secretSchema.safeParse(text).success) return decodeBase64(text)
   throw new Error(`--secret must be the base64 text of ${SECRET_BYTES} bytes`)
 }
 

@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto'
-import { createBase64Schema, portSchema, SECRET_BYTES } from '@tellpad/shared/protocol'
+import { portSchema, SECRET_BYTES, secretSchema } from '@tellpad/shared/protocol'
 import { z } from 'zod'
 import { createDataFile, type DataFile } from '../storage/data-file'
 import type { ReadResult } from '../storage/json-file'
@@ -12,8 +12,6 @@ const pairingFileSchema = z.object({
   hasPairedPhone: z.boolean(),
   encryptedSecret: z.string(),
 })
-
-const secretSchema = createBase64Schema(SECRET_BYTES)
 
 export interface Pairing {
   id: string

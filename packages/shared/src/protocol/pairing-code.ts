@@ -3,6 +3,7 @@ import { MAX_MAC_NAME_LENGTH, PROTOCOL_VERSION, SECRET_BYTES } from './constants
 import { createBase64Schema, parseJson } from './encoding'
 
 export const portSchema = z.int().min(1).max(65_535)
+export const secretSchema = createBase64Schema(SECRET_BYTES)
 
 /** Cuts `name` at a code point boundary, so that it never ends in half a surrogate pair. */
 export function truncateMacName(name: string): string {
@@ -15,7 +16,7 @@ const pairingPayloadSchema = z.object({
   name: z.string().trim().min(1).transform(truncateMacName),
   svc: z.string().min(1),
   port: portSchema,
-  secret: createBase64Schema(SECRET_BYTES),
+  secret: secretSchema,
   // Only an IPv4 literal is kept: a host name would make the phone send a DNS query.
   host: z.ipv4().optional().catch(undefined),
 })

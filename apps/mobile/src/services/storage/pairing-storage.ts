@@ -1,8 +1,7 @@
 import {
-  createBase64Schema,
   decodeBase64,
   portSchema,
-  SECRET_BYTES,
+  secretSchema,
   type PairingPayload,
 } from '@tellpad/shared/protocol'
 import { z } from 'zod'
@@ -11,8 +10,6 @@ import { StoredRecord } from './stored-record'
 
 const RECORD_KEY_PREFIX = 'mac/'
 const SECRET_REF_PREFIX = 'tellpad.mac.'
-
-const secretSchema = createBase64Schema(SECRET_BYTES)
 
 const pairedMacSchema = z.object({
   id: z.string(),

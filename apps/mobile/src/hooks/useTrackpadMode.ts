@@ -12,8 +12,8 @@ function ignoreBackGesture(): (() => void) | undefined {
 }
 
 /**
- * While the calling screen is focused, keeps the display on, hides Android's navigation bar and
- * ignores its Back. `navigationBarHidden` applies to the window even from a covered screen.
+ * While the calling screen is focused, keeps the display on, hides the system bars and ignores
+ * Android's Back. `navigationBarHidden` applies to the window even from a covered screen.
  */
 export function useTrackpadMode(): void {
   const navigation = useAppNavigation()
@@ -22,10 +22,10 @@ export function useTrackpadMode(): void {
   useFocusEffect(
     useCallback(() => {
       setKeepAwake(true)
-      navigation.setOptions({ navigationBarHidden: true })
+      navigation.setOptions({ statusBarHidden: true, navigationBarHidden: true })
       return () => {
         setKeepAwake(false)
-        navigation.setOptions({ navigationBarHidden: false })
+        navigation.setOptions({ statusBarHidden: false, navigationBarHidden: false })
       }
     }, [navigation, setKeepAwake]),
   )

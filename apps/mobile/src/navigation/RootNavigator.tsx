@@ -24,7 +24,12 @@ export default function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={navigationTheme}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false, navigationBarHidden: false, animation }}
+        screenOptions={{
+          headerShown: false,
+          statusBarHidden: false,
+          navigationBarHidden: false,
+          animation,
+        }}
       >
         <Stack.Screen name="Home" component={HomeRoute} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Scan" component={ScanScreen} />

@@ -19,7 +19,7 @@ export default function TrackpadScreen({ macName }: { macName: string }): ReactE
 
   return (
     <ThemeContext value={trackpadTheme}>
-      <ScreenStatusBar isHidden />
+      <ScreenStatusBar />
       <TouchSurface isEnabled={!isMenuOpen} onOpenMenu={openMenu}>
         {hasGuides && <ZoneGuides />}
         <StatusDot />

@@ -7,14 +7,11 @@ import { useTheme } from '../../theme'
  * Matches the status bar to the surrounding theme, while its screen is focused. It sets screen
  * options because React Native's `StatusBar` relies on iOS calls that are deprecated.
  */
-export default function ScreenStatusBar({ isHidden = false }: { isHidden?: boolean }): null {
+export default function ScreenStatusBar(): null {
   const navigation = useAppNavigation()
   const statusBarStyle = useTheme().isDark ? 'light' : 'dark'
   useFocusEffect(
-    useCallback(() => {
-      navigation.setOptions({ statusBarHidden: isHidden, statusBarStyle })
-      return () => navigation.setOptions({ statusBarHidden: false })
-    }, [navigation, isHidden, statusBarStyle]),
+    useCallback(() => navigation.setOptions({ statusBarStyle }), [navigation, statusBarStyle]),
   )
   return null
 }
